@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+
+/** ISO 8601 with milliseconds and the UTC offset of the recording: 2026-05-09T08:10:00.000+02:00. */
+export type Timestamp = string;
+
+const TIMESTAMP_PATTERN =
+  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}[+-](0\d|1[0-4]):[0-5]\d$/;
+
+/** Returns whether `text` has the `Timestamp` form and names a date that exists. */
+export function isTimestamp(text: string): boolean {
+  if (!TIMESTAMP_PATTERN.test(text)) return false;
+  // Date.parse rolls 30 February over to March, which changes the day of the month.
+  const dayOfMonth = new Date(`${text.slice(0, 10)}T00:00:00Z`).getUTCDate();
+  return dayOfMonth === Number(text.slice(8, 10));
+}
+
+export const timestampSchema = z.string().refine(isTimestamp);
+
+export function createTimestamp(epochMs: number, utcOffsetMinutes: number): Timestamp {
+  const localTime = new Date(epochMs + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(0, -1);
+  const offsetMagnitude = Math.abs(utcOffsetMinutes);
+  const hours = String(Math.floor(offsetMagnitude / 60)).padStart(2, '0');
+  const minutes = String(offsetMagnitude % 60).padStart(2, '0');
+  return `${localTime}${utcOffsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
+}
+
+export function toEpochMs(timestamp: Timestamp): number {
+  return Date.parse(timestamp);
+}
