@@ -1,0 +1,54 @@
+import { AppError } from '@/domain/app-error';
+import { getPhotoPath, PHOTO_DIRECTORY_PATH } from '@/domain/photo';
+
+import type { AppContext } from './context';
+
+/** Left free for the database, so that a large file never stops a recording. */
+const RESERVED_BYTES = 50_000_000;
+
+export function getPhotoDirectoryUri({ services }: AppContext): string {
+  return services.files.documentDirectoryUri + PHOTO_DIRECTORY_PATH;
+}
+
+export function getPhotoUri({ services }: AppContext, photoId: string): string {
+  return services.files.documentDirectoryUri + getPhotoPath(photoId);
+}
+
+function getTemporaryRootUri({ services }: AppContext): string {
+  return `${services.files.cacheDirectoryUri}transfers/`;
+}
+
+/** Creates an empty directory that lasts until the next launch at the latest. Returns its URI. */
+export async function createTemporaryDirectory(context: AppContext): Promise<string> {
+  const uri = `${getTemporaryRootUri(context)}${context.services.generateId()}/`;
+  await context.services.files.createDirectory(uri);
+  return uri;
+}
+
+/** Runs at launch only, since a receiving app may read a shared file long after the sheet closes. */
+export function deleteTemporaryDirectories(context: AppContext): Promise<void> {
+  return context.services.files.deleteDirectory(getTemporaryRootUri(context));
+}
+
+export async function requireFreeSpace(
+  { services }: AppContext,
+  requiredBytes: number,
+): Promise<void> {
+  const availableBytes = await services.files.getAvailableBytes();
+  if (availableBytes < requiredBytes + RESERVED_BYTES) {
+    throw new AppError('common.storageFull', { requiredBytes, availableBytes });
+  }
+}
+
+export async function writeFile(
+  { services }: AppContext,
+  uri: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  const writer = await services.files.openWriter(uri);
+  try {
+    writer.write(bytes);
+  } finally {
+    writer.close();
+  }
+}

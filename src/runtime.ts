@@ -1,0 +1,31 @@
+import { createDatabase } from '@/database/database';
+import { getLocale } from '@/domain/settings';
+import { createI18n } from '@/i18n';
+import type { AppContext } from '@/operations/context';
+import { getInitialSettings, loadSettings } from '@/operations/settings';
+import { deleteTemporaryDirectories } from '@/operations/storage';
+import type { Services } from '@/services';
+import { createStores } from '@/state/stores';
+
+export interface AppRuntime extends AppContext {
+  /** Prepares a launch with screens. If it rejects, nothing is lost and it can be called again. */
+  start(): Promise<void>;
+}
+
+/** Builds the app without React, for both entries, the location task, the command line and tests. */
+export function createAppRuntime(services: Services): AppRuntime {
+  const settings = getInitialSettings(services);
+  const context: AppContext = {
+    services,
+    database: createDatabase(services.database),
+    stores: createStores(settings),
+    i18n: createI18n(getLocale(settings)),
+  };
+  return {
+    ...context,
+    async start() {
+      await loadSettings(context);
+      await deleteTemporaryDirectories(context);
+    },
+  };
+}

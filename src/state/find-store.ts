@@ -1,0 +1,5 @@
+export type FindStore = Record<string, never>;
+
+export function createFindStore(): FindStore {
+  return {};
+}
