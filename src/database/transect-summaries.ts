@@ -1,0 +1,91 @@
+import type { Coordinate } from '@/domain/geodesy';
+import type { Route } from '@/domain/route';
+import type { CountedFind } from '@/domain/statistics';
+import { toEpochMs } from '@/domain/timestamp';
+import type { Transect } from '@/domain/transect';
+import type { SqlConnection } from '@/services/database';
+
+import { toCursorParameters, type PageCursor, type PageRequest } from './paging';
+import { IN_JSON_ARRAY } from './rows';
+import { toTransect, TRANSECT_COLUMNS, type TransectRow } from './transects';
+
+/** A species of a transect, at the position of its first find. */
+export interface SpeciesPosition extends Coordinate {
+  speciesId: string;
+}
+
+/** What a card of the Transects tab shows. */
+export interface TransectSummary
+  extends PageCursor, Pick<Transect, 'name' | 'status' | 'source' | 'startedAt' | 'distanceM'> {
+  routePreview: Route;
+  findCount: number;
+  /** Most finds first. */
+  speciesPositions: SpeciesPosition[];
+}
+
+type SummaryRow = Omit<TransectSummary, 'routePreview' | 'findCount' | 'speciesPositions'> & {
+  routePreview: string;
+};
+type SpeciesRow = SpeciesPosition & { transectId: string; findCount: number };
+
+/** Returns one page of transects, newest first. Reads no track points. */
+export async function listTransectSummaries(
+  connection: SqlConnection,
+  { after, limit }: PageRequest,
+): Promise<TransectSummary[]> {
+  const rows = await connection.query<SummaryRow>(
+    `SELECT id, startedAtMs AS epochMs, name, status, source, startedAt, distanceM, routePreview
+     FROM transects WHERE (startedAtMs, id) < (?, ?)
+     ORDER BY startedAtMs DESC, id DESC LIMIT ?`,
+    [...toCursorParameters(after), limit],
+  );
+  // In SQLite, min() makes the bare columns lat and lon come from the row that has the minimum.
+  const speciesRows = await connection.query<SpeciesRow>(
+    `SELECT transectId, speciesId, lat, lon, min(observedAtMs), count(*) AS findCount
+     FROM finds WHERE transectId ${IN_JSON_ARRAY}
+     GROUP BY transectId, speciesId ORDER BY findCount DESC, speciesId`,
+    [JSON.stringify(rows.map((row) => row.id))],
+  );
+  const summaries = rows.map((row): TransectSummary => ({
+    ...row,
+    routePreview: JSON.parse(row.routePreview),
+    findCount: 0,
+    speciesPositions: [],
+  }));
+  const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
+  for (const { transectId, findCount, speciesId, lat, lon } of speciesRows) {
+    const summary = summariesById.get(transectId);
+    if (!summary) continue;
+    summary.findCount += findCount;
+    summary.speciesPositions.push({ speciesId, lat, lon });
+  }
+  return summaries;
+}
+
+/** Returns at most `limit` visits of the route of `transect`, nearest to it in time, oldest first. */
+export async function listRouteVisits(
+  connection: SqlConnection,
+  transect: Transect,
+  limit: number,
+): Promise<Transect[]> {
+  const rows = await connection.query<TransectRow>(
+    `SELECT ${TRANSECT_COLUMNS} FROM transects WHERE id IN (
+       SELECT id FROM transects WHERE routeId = ? ORDER BY id != ?, abs(startedAtMs - ?) LIMIT ?
+     ) ORDER BY startedAtMs, id`,
+    [transect.routeId, transect.id, toEpochMs(transect.startedAt), limit],
+  );
+  return rows.map(toTransect);
+}
+
+/** Sums the abundance of the given transects' finds over the fields that statistics ignore. */
+export function sumTransectFinds(
+  connection: SqlConnection,
+  transectIds: readonly string[],
+): Promise<(CountedFind & { transectId: string })[]> {
+  return connection.query(
+    `SELECT transectId, speciesId, identification, stage, dataType, sum(abundance) AS abundance
+     FROM finds WHERE transectId ${IN_JSON_ARRAY}
+     GROUP BY transectId, speciesId, identification, stage, dataType`,
+    [JSON.stringify(transectIds)],
+  );
+}
