@@ -34,3 +34,35 @@ export function listTransectFinds(connection: SqlConnection, transectId: string)
     [transectId],
   );
 }
+
+/** Returns a transect's newest find. */
+export async function getLastTransectFind(
+  connection: SqlConnection,
+  transectId: string,
+): Promise<Find | null> {
+  const [find] = await connection.query<Find>(
+    `SELECT ${FIND_COLUMNS} FROM finds WHERE transectId = ?
+     ORDER BY observedAtMs DESC, id DESC LIMIT 1`,
+    [transectId],
+  );
+  return find ?? null;
+}
+
+/** Returns the distinct species of the newest `findCount` finds, most recent first. */
+export async function listRecentSpeciesIds(
+  connection: SqlConnection,
+  findCount: number,
+): Promise<string[]> {
+  const rows = await connection.query<Pick<Find, 'speciesId'>>(
+    `SELECT speciesId
+     FROM (SELECT speciesId, observedAtMs FROM finds ORDER BY observedAtMs DESC LIMIT ?)
+     GROUP BY speciesId ORDER BY max(observedAtMs) DESC`,
+    [findCount],
+  );
+  return rows.map(({ speciesId }) => speciesId);
+}
+
+/** Deletes a find and, by cascade, its photo rows. */
+export async function deleteFindRow(connection: SqlConnection, id: string): Promise<void> {
+  await connection.run('DELETE FROM finds WHERE id = ?', [id]);
+}

@@ -1,7 +1,7 @@
 import { PHOTO_FIELD_NAMES, type Photo } from '@/domain/photo';
 import type { SqlConnection } from '@/services/database';
 
-import { IN_JSON_ARRAY, insertRows, listColumns } from './rows';
+import { IN_JSON_ARRAY, insertRows, listColumns, updateRow } from './rows';
 
 export const PHOTO_COLUMNS = listColumns('photos', PHOTO_FIELD_NAMES);
 
@@ -18,4 +18,31 @@ export function listFindPhotos(
     `SELECT ${PHOTO_COLUMNS} FROM photos WHERE findId ${IN_JSON_ARRAY} ORDER BY rowid`,
     [JSON.stringify(findIds)],
   );
+}
+
+/** Returns those of `paths` that are the file of no photo. */
+export async function listUnreferencedPhotoPaths(
+  connection: SqlConnection,
+  paths: readonly string[],
+): Promise<string[]> {
+  const rows = await connection.query<{ path: string }>(
+    'SELECT value AS path FROM json_each(?) EXCEPT SELECT fileUri FROM photos',
+    [JSON.stringify(paths)],
+  );
+  return rows.map(({ path }) => path);
+}
+
+export async function deletePhotoRows(
+  connection: SqlConnection,
+  photoIds: readonly string[],
+): Promise<void> {
+  await connection.run(`DELETE FROM photos WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(photoIds)]);
+}
+
+export function updateGalleryAssetId(
+  connection: SqlConnection,
+  id: string,
+  galleryAssetId: string,
+): Promise<void> {
+  return updateRow(connection, 'photos', ['galleryAssetId'], id, { galleryAssetId });
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { timestampSchema } from './timestamp';
 
 export const MAX_PHOTOS_PER_FIND = 20;
+export const PHOTO_JPEG_OPTIONS = { maxEdgePx: 2048, quality: 0.8 };
 export const PHOTO_DIRECTORY_PATH = 'photos/';
 
 /** The one declaration of a photo's fields. */

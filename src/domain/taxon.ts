@@ -25,7 +25,9 @@ export function isValidTaxon({ speciesId, identification }: Taxon): boolean {
 export function getScientificName({ speciesId, identification }: Taxon): string | null {
   const scientificName = getSpecies(speciesId)?.scientificName;
   if (scientificName === undefined) return null;
-  return identification === 'probable' ? scientificName.replace(' ', ' cf. ') : scientificName;
+  if (identification !== 'probable') return scientificName;
+  // The qualifier replaces the klepton mark: "Pelophylax cf. esculentus".
+  return scientificName.replace(/ (kl\. )?/, ' cf. ');
 }
 
 /** Returns the local name in `locale`, or null for an unknown species. */

@@ -1,0 +1,77 @@
+import { listUnreferencedPhotoPaths } from '@/database/photos';
+import { toAppError } from '@/domain/app-error';
+import { getPhotoPath, PHOTO_DIRECTORY_PATH, PHOTO_JPEG_OPTIONS } from '@/domain/photo';
+import type { ImageSize } from '@/services/photos';
+import { storedFindDraft } from '@/state/find-store';
+
+import type { AppContext } from '../context';
+import { getPhotoDirectoryUri, getPhotoUri } from '../storage';
+
+/** Writes any image to the cache as a resized JPEG. Throws `find.unreadableImage`. */
+export async function encodePhoto(
+  { services }: AppContext,
+  sourceUri: string,
+): Promise<ImageSize & { uri: string }> {
+  try {
+    return await services.photos.encodeJpeg(sourceUri, PHOTO_JPEG_OPTIONS);
+  } catch (error) {
+    throw toAppError(error, 'find.unreadableImage');
+  }
+}
+
+/**
+ * Makes the complete JPEG at `sourceUri` the file of `photoId`, with one atomic rename. The content
+ * of a photo id never changes, so an existing file is kept.
+ */
+export async function movePhotoFile(
+  context: AppContext,
+  sourceUri: string,
+  photoId: string,
+): Promise<void> {
+  const { files } = context.services;
+  const photoUri = getPhotoUri(context, photoId);
+  if ((await files.getFileSize(photoUri)) !== null) return;
+  await files.createDirectory(getPhotoDirectoryUri(context));
+  await files.moveFile(sourceUri, photoUri);
+}
+
+/** Stores any image as the resized JPEG of `photoId`. Write the photo's row afterwards. */
+export async function storePhotoFile(
+  context: AppContext,
+  sourceUri: string,
+  photoId: string,
+): Promise<ImageSize> {
+  const { uri, width, height } = await encodePhoto(context, sourceUri);
+  await movePhotoFile(context, uri, photoId);
+  return { width, height };
+}
+
+/** Deletes the files of photos whose rows are gone. It never rejects and spares gallery copies. */
+export function deletePhotoFiles(context: AppContext, photoIds: readonly string[]): Promise<void> {
+  return deleteFiles(context, photoIds.map(getPhotoPath));
+}
+
+/** Deletes every file in the photo directory that neither a row nor the draft refers to. */
+export function deleteOrphanPhotos(context: AppContext): Promise<void> {
+  const { services, database, stores } = context;
+  return stores.find.enqueueTask(async () => {
+    const draftPhotos = storedFindDraft.read(services.keyValueStore)?.addedPhotos ?? [];
+    const draftPaths = new Set(draftPhotos.map(({ fileUri }) => fileUri));
+    const fileNames = await services.files.listDirectory(getPhotoDirectoryUri(context));
+    const paths = fileNames
+      .map((fileName) => PHOTO_DIRECTORY_PATH + fileName)
+      .filter((path) => !draftPaths.has(path));
+    const orphanPaths = await database.read((connection) =>
+      listUnreferencedPhotoPaths(connection, paths),
+    );
+    await deleteFiles(context, orphanPaths);
+  });
+}
+
+async function deleteFiles({ services }: AppContext, paths: readonly string[]): Promise<void> {
+  const { files } = services;
+  // A file that cannot be deleted now is an orphan, which the next launch deletes.
+  await Promise.allSettled(
+    paths.map((path) => files.deleteFile(files.documentDirectoryUri + path)),
+  );
+}
