@@ -3,6 +3,7 @@ import type { ExportErrorCode } from './error-codes/export';
 import type { FindErrorCode } from './error-codes/find';
 import type { ImportErrorCode } from './error-codes/import';
 import type { RecordingErrorCode } from './error-codes/recording';
+import type { TransferErrorCode } from './error-codes/transfer';
 
 type CommonErrorCode =
   | 'cancelled'
@@ -17,6 +18,7 @@ export type ErrorCode =
   | `common.${CommonErrorCode}`
   | `recording.${RecordingErrorCode}`
   | `find.${FindErrorCode}`
+  | `transfer.${TransferErrorCode}`
   | `export.${ExportErrorCode}`
   | `import.${ImportErrorCode}`
   | `backup.${BackupErrorCode}`;
@@ -43,8 +45,9 @@ const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space/i;
 export function toAppError(
   error: unknown,
   fallbackCode: ErrorCode = 'common.unexpected',
+  details: ErrorDetails = {},
 ): AppError {
   if (error instanceof AppError) return error;
   const code = STORAGE_FULL_PATTERN.test(String(error)) ? 'common.storageFull' : fallbackCode;
-  return new AppError(code, {}, { cause: error });
+  return new AppError(code, details, { cause: error });
 }

@@ -31,3 +31,16 @@ export function createTaskMonitor({ signal, onProgress }: TaskOptions = {}): Tas
     },
   };
 }
+
+/** Returns a monitor for one phase of a task, whose progress spans `startFraction` to `endFraction`. */
+export function createPhaseMonitor(
+  monitor: TaskMonitor,
+  startFraction: number,
+  endFraction: number,
+): TaskMonitor {
+  const span = endFraction - startFraction;
+  return {
+    reachCheckpoint: (fraction) =>
+      monitor.reachCheckpoint(fraction === undefined ? undefined : startFraction + fraction * span),
+  };
+}

@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/app-error';
 import { getPhotoPath, PHOTO_DIRECTORY_PATH } from '@/domain/photo';
+import type { FileWriter } from '@/services/files';
 
 import type { AppContext } from './context';
 
@@ -40,15 +41,42 @@ export async function requireFreeSpace(
   }
 }
 
-export async function writeFile(
+/** Runs `work` in a new temporary directory, which is deleted if `work` fails or is cancelled. */
+export async function fillTemporaryDirectory<Result>(
+  context: AppContext,
+  work: (directoryUri: string) => Promise<Result>,
+): Promise<Result> {
+  const directoryUri = await createTemporaryDirectory(context);
+  try {
+    return await work(directoryUri);
+  } catch (error) {
+    await discardTemporaryDirectory(context, directoryUri);
+    throw error;
+  }
+}
+
+/** Never rejects: a directory that cannot be deleted now is deleted at the next launch. */
+export async function discardTemporaryDirectory(
   { services }: AppContext,
   uri: string,
-  bytes: Uint8Array,
+): Promise<void> {
+  await services.files.deleteDirectory(uri).catch(() => undefined);
+}
+
+/** Creates the file at `uri`, lets `work` write it, and closes it whether or not `work` fails. */
+export async function streamToFile(
+  { services }: AppContext,
+  uri: string,
+  work: (writer: FileWriter) => Promise<void> | void,
 ): Promise<void> {
   const writer = await services.files.openWriter(uri);
   try {
-    writer.write(bytes);
+    await work(writer);
   } finally {
     writer.close();
   }
+}
+
+export function writeFile(context: AppContext, uri: string, bytes: Uint8Array): Promise<void> {
+  return streamToFile(context, uri, (writer) => writer.write(bytes));
 }

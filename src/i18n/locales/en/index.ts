@@ -9,6 +9,7 @@ import recordingTexts from './recording.json';
 import reviewTexts from './review.json';
 import settingsTexts from './settings.json';
 import transectTexts from './transect.json';
+import transferTexts from './transfer.json';
 
 export const ENGLISH = {
   backup: backupTexts,
@@ -22,4 +23,5 @@ export const ENGLISH = {
   review: reviewTexts,
   settings: settingsTexts,
   transect: transectTexts,
+  transfer: transferTexts,
 };

@@ -9,6 +9,7 @@ import recordingTexts from './recording.json';
 import reviewTexts from './review.json';
 import settingsTexts from './settings.json';
 import transectTexts from './transect.json';
+import transferTexts from './transfer.json';
 
 export const SERBIAN_CYRILLIC = {
   backup: backupTexts,
@@ -22,4 +23,5 @@ export const SERBIAN_CYRILLIC = {
   review: reviewTexts,
   settings: settingsTexts,
   transect: transectTexts,
+  transfer: transferTexts,
 };

@@ -1,0 +1,8 @@
+export type TransferErrorCode =
+  | 'archiveTooLarge'
+  | 'damagedArchive'
+  | 'encryptedArchive'
+  | 'entryTooLarge'
+  | 'fileTooLarge'
+  | 'saveFailed'
+  | 'unreadableFile';
