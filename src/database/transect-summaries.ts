@@ -89,3 +89,43 @@ export function sumTransectFinds(
     [JSON.stringify(transectIds)],
   );
 }
+
+export async function getRoutePreview(connection: SqlConnection, id: string): Promise<Route> {
+  const [row] = await connection.query<{ routePreview: string }>(
+    'SELECT routePreview FROM transects WHERE id = ?',
+    [id],
+  );
+  return row ? JSON.parse(row.routePreview) : [];
+}
+
+export interface TransectCounts {
+  segmentCount: number;
+  photoCount: number;
+  /** The number of transects that share the route, this one included. */
+  visitCount: number;
+}
+
+export async function getTransectCounts(
+  connection: SqlConnection,
+  { id, routeId }: Transect,
+): Promise<TransectCounts> {
+  const [counts] = await connection.query<TransectCounts>(
+    `SELECT
+       (SELECT count(DISTINCT segment) FROM trackPoints WHERE transectId = ?) AS segmentCount,
+       (SELECT count(*) FROM finds JOIN photos ON findId = finds.id WHERE transectId = ?) AS photoCount,
+       (SELECT count(*) FROM transects WHERE routeId = ?) AS visitCount`,
+    [id, id, routeId],
+  );
+  return counts ?? { segmentCount: 0, photoCount: 0, visitCount: 0 };
+}
+
+export async function listTransectPhotoIds(
+  connection: SqlConnection,
+  transectId: string,
+): Promise<string[]> {
+  const rows = await connection.query<{ id: string }>(
+    'SELECT photos.id FROM finds JOIN photos ON findId = finds.id WHERE transectId = ?',
+    [transectId],
+  );
+  return rows.map((row) => row.id);
+}

@@ -65,3 +65,8 @@ export async function getOpenTransect(connection: SqlConnection): Promise<Transe
   );
   return row ? toTransect(row) : null;
 }
+
+/** Also deletes the transect's track points, finds and photo rows. */
+export async function deleteTransectRow(connection: SqlConnection, id: string): Promise<void> {
+  await connection.run('DELETE FROM transects WHERE id = ?', [id]);
+}

@@ -1,0 +1,59 @@
+import { listTransectFindSummaries, type FindSummary } from '@/database/find-summaries';
+import {
+  getRoutePreview,
+  getTransectCounts,
+  listRouteVisits,
+  sumTransectFinds,
+  type TransectCounts,
+} from '@/database/transect-summaries';
+import { getTransect } from '@/database/transects';
+import type { Route } from '@/domain/route';
+import { summarizeFinds } from '@/domain/statistics';
+import type { Transect } from '@/domain/transect';
+import type { Visit } from '@/domain/visit-comparison';
+import type { SqlConnection } from '@/services/database';
+
+import type { AppContext } from '../context';
+
+const MAX_COMPARED_VISIT_COUNT = 12;
+
+/** Everything that Transect detail shows. */
+export interface TransectReview extends Visit, TransectCounts {
+  routePreview: Route;
+  finds: FindSummary[];
+  /** This visit and those nearest to it in time, oldest first. Empty if the route has no other. */
+  visits: Visit[];
+}
+
+/** Returns null if no transect has `transectId`. */
+export function loadTransectReview(
+  { database }: AppContext,
+  transectId: string,
+): Promise<TransectReview | null> {
+  return database.read(async (connection) => {
+    const transect = await getTransect(connection, transectId);
+    if (!transect) return null;
+    const finds = await listTransectFindSummaries(connection, transectId);
+    const counts = await getTransectCounts(connection, transect);
+    return {
+      transect,
+      finds,
+      ...counts,
+      results: summarizeFinds(finds),
+      routePreview: await getRoutePreview(connection, transectId),
+      visits: counts.visitCount > 1 ? await loadVisits(connection, transect) : [],
+    };
+  });
+}
+
+async function loadVisits(connection: SqlConnection, transect: Transect): Promise<Visit[]> {
+  const transects = await listRouteVisits(connection, transect, MAX_COMPARED_VISIT_COUNT);
+  const sums = await sumTransectFinds(
+    connection,
+    transects.map(({ id }) => id),
+  );
+  return transects.map((visited) => ({
+    transect: visited,
+    results: summarizeFinds(sums.filter((sum) => sum.transectId === visited.id)),
+  }));
+}
