@@ -5,6 +5,9 @@ import { EARTH_RADIUS_M, measureDistanceM, toRadians, type Coordinate } from './
 /** One array of coordinates per segment. The gap between two segments was not surveyed. */
 export type Route = Coordinate[][];
 
+/** The part of a stored track point that drawing needs. */
+export type RoutePoint = Coordinate & { id: number; segment: number };
+
 const INITIAL_TOLERANCE_M = 0.5;
 const METRES_PER_DEGREE = toRadians(EARTH_RADIUS_M);
 

@@ -4,6 +4,7 @@ import type { Services } from '@/services';
 import { defineStoredValue } from '@/state/stored-value';
 
 import type { AppContext } from './context';
+import { updateLocationTask } from './recording/location-task';
 
 /** A copy of the settings row, for use before the database opens. */
 const cachedSettings = defineStoredValue('settings', settingsSchema);
@@ -29,6 +30,8 @@ export async function updateSettings(
     return updated;
   });
   await applySettings(context, settings);
+  // A running recording takes the new GPS interval and notification language.
+  await updateLocationTask(context);
 }
 
 async function applySettings(

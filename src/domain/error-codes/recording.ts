@@ -1,1 +1,4 @@
-export type RecordingErrorCode = 'transectAlreadyOpen';
+import type { LocationProblem } from '../location-access';
+
+export type RecordingErrorCode =
+  `location.${LocationProblem}` | 'transectAlreadyOpen' | 'transectFinished';
