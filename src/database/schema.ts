@@ -50,7 +50,10 @@ CREATE TABLE transects (
   createdAt TEXT NOT NULL,
   updatedAt TEXT NOT NULL,
   searchText TEXT NOT NULL,
-  routePreview TEXT NOT NULL DEFAULT '[]'
+  routePreview TEXT NOT NULL DEFAULT '[]',
+  -- The recorder's state: a gap in the recording that the user has not yet answered.
+  interruptionMs INTEGER NOT NULL DEFAULT 0 CHECK (interruptionMs >= 0),
+  interruptionEndMs INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 CREATE UNIQUE INDEX transectsSingleOpen ON transects ((1)) WHERE status != 'finished';
 CREATE INDEX transectsByStart ON transects (startedAtMs, id);
@@ -82,10 +85,13 @@ CREATE TABLE finds (
   accuracyM REAL,
   notes TEXT,
   createdAt TEXT NOT NULL,
+  ${defineEpochColumn('createdAt')},
   updatedAt TEXT NOT NULL,
   searchText TEXT NOT NULL
 ) STRICT;
-CREATE INDEX findsByTime ON finds (observedAtMs, id);
+-- Covers the search's columns, so that a search reads only the rows that match.
+CREATE INDEX findsByTime ON finds (observedAtMs, id, speciesId, transectId, searchText);
+CREATE INDEX findsByCreation ON finds (createdAtMs);
 CREATE INDEX findsByTransect ON finds (transectId, observedAtMs, id);
 
 CREATE TABLE photos (
