@@ -1,1 +1,9 @@
-export type BackupErrorCode = 'versionTooNew';
+export type BackupErrorCode =
+  | 'damagedRecords'
+  | 'kmzPicked'
+  | 'missingVolume'
+  | 'mixedBackups'
+  | 'notBackup'
+  | 'recordingInProgress'
+  | 'recordsChanged'
+  | 'versionTooNew';
