@@ -1,3 +1,4 @@
+import { MAX_ROUTE_VERTEX_COUNT } from './map-markers';
 import {
   countVertices,
   simplifyRoute,
@@ -6,9 +7,8 @@ import {
   type RoutePoint,
 } from './route';
 
-const MAX_VERTEX_COUNT = 1200;
-/** The margin below `MAX_VERTEX_COUNT` spreads one simplification over hundreds of points. */
-const SIMPLIFIED_VERTEX_COUNT = 800;
+/** The margin below the map's limit spreads one simplification over hundreds of points. */
+const SIMPLIFIED_VERTEX_COUNT = 1000;
 
 /** The open transect's route, for display. Its size is bounded however long the recording is. */
 export interface LiveRoute {
@@ -32,7 +32,7 @@ export function extendLiveRoute(liveRoute: LiveRoute, points: readonly RoutePoin
     const earlierVertices = continuesLastSegment ? (route.pop() ?? []) : [];
     route.push(earlierVertices.concat(segment.map(({ lat, lon }) => ({ lat, lon }))));
   }
-  const isOverLimit = countVertices(route) > MAX_VERTEX_COUNT;
+  const isOverLimit = countVertices(route) > MAX_ROUTE_VERTEX_COUNT;
   return { route: isOverLimit ? simplifyRoute(route, SIMPLIFIED_VERTEX_COUNT) : route, lastPoint };
 }
 

@@ -6,7 +6,7 @@ import { defineStoredValue } from '@/state/stored-value';
 
 import type { AppContext } from '../context';
 
-const MAX_DELIVERY_DELAY_MS = 5 * MS_PER_SECOND;
+const CLOCK_TOLERANCE_MS = 5 * MS_PER_SECOND;
 const MAX_DELAY_VARIATION_MS = 500;
 
 /** The phone's clock minus the receiver's. Stored, so that a headless start has it too. */
@@ -14,12 +14,13 @@ const clockOffset = defineStoredValue('receiverClockOffsetMs', z.int());
 
 /** Drops invalid fixes, and converts the rest to mean sea level and to the phone's clock. */
 export async function convertDeviceFixes(
-  { services }: AppContext,
+  context: AppContext,
   deviceFixes: readonly DeviceFix[],
 ): Promise<Fix[]> {
-  const clockOffsetMs = clockOffset.read(services.keyValueStore) ?? 0;
+  const validFixes = deviceFixes.filter(isValidFix);
+  const clockOffsetMs = getClockOffsetMs(context, validFixes);
   const fixes: Fix[] = [];
-  for (const deviceFix of deviceFixes.filter(isValidFix)) {
+  for (const deviceFix of validFixes) {
     const { lat, lon, accuracyM, speedMps, epochMs } = deviceFix;
     fixes.push({
       lat,
@@ -31,6 +32,14 @@ export async function convertDeviceFixes(
     });
   }
   return fixes;
+}
+
+/** Moves a batch from the future to the present: stored as it is, it would block later fixes. */
+function getClockOffsetMs({ services }: AppContext, fixes: readonly DeviceFix[]): number {
+  const storedOffsetMs = clockOffset.read(services.keyValueStore) ?? 0;
+  const newestEpochMs = fixes.reduce((newest, { epochMs }) => Math.max(newest, epochMs), 0);
+  const delayMs = Math.round(services.clock.getEpochMs() - newestEpochMs);
+  return storedOffsetMs - delayMs > CLOCK_TOLERANCE_MS ? delayMs : storedOffsetMs;
 }
 
 async function getSeaLevelAltitudeM(fix: DeviceFix): Promise<number | null> {
@@ -59,7 +68,7 @@ export function createClockCalibrator({ services }: AppContext): (fix: DeviceFix
       Math.abs(delayMs - previous.delayMs) < MAX_DELAY_VARIATION_MS;
     previous = { epochMs, delayMs };
     const storedOffsetMs = clockOffset.read(services.keyValueStore) ?? 0;
-    if (isSteady && Math.abs(delayMs - storedOffsetMs) > MAX_DELIVERY_DELAY_MS) {
+    if (isSteady && Math.abs(delayMs - storedOffsetMs) > CLOCK_TOLERANCE_MS) {
       clockOffset.write(services.keyValueStore, delayMs);
     }
   };
