@@ -3,6 +3,7 @@ import type { DeviceFix } from '@/domain/fix';
 import { getLocale } from '@/domain/settings';
 import { createI18n } from '@/i18n';
 import type { AppContext } from '@/operations/context';
+import { restoreFindDraft } from '@/operations/finds/restore-draft';
 import { recordFixes } from '@/operations/recording/record-fixes';
 import { restoreRecording } from '@/operations/recording/sync-recording';
 import { getInitialSettings, loadSettings } from '@/operations/settings';
@@ -32,6 +33,7 @@ export function createAppRuntime(services: Services): AppRuntime {
       await loadSettings(context);
       await deleteTemporaryDirectories(context);
       await restoreRecording(context);
+      await restoreFindDraft(context);
     },
     handleFixes: (fixes) => recordFixes(context, fixes),
   };

@@ -1,26 +1,12 @@
 import { z } from 'zod';
 
 import { findSchema } from './find';
-import { photoSchema } from './photo';
+import { findFormValuesSchema } from './find-form';
+import { photoSchema, type Photo } from './photo';
 
 const { shape } = findSchema;
 
-/** What the user enters, before validation. */
-const findFormValuesSchema = z.object({
-  /** Empty until a species is chosen. */
-  speciesId: shape.speciesId,
-  identification: shape.identification,
-  stage: shape.stage,
-  sex: shape.sex,
-  dataType: shape.dataType,
-  method: shape.method,
-  habitat: shape.habitat,
-  waterBody: shape.waterBody,
-  abundance: z.string(),
-  notes: z.string(),
-});
-
-const findPositionSchema = z.object({
+const draftPositionSchema = z.object({
   lat: shape.lat,
   lon: shape.lon,
   altitudeM: shape.altitudeM,
@@ -39,13 +25,23 @@ export const findDraftSchema = z.object({
   isChanged: z.boolean(),
   values: findFormValuesSchema,
   /** Both are null until the form gets a fix. */
-  position: findPositionSchema.nullable(),
+  position: draftPositionSchema.nullable(),
   observedAt: shape.observedAt.nullable(),
   /** Their files are already stored. Their rows are written with the find. */
   addedPhotos: z.array(photoSchema),
   removedPhotoIds: z.array(photoSchema.shape.id),
 });
 
-export type FindFormValues = z.infer<typeof findFormValuesSchema>;
-export type FindPosition = z.infer<typeof findPositionSchema>;
+export type DraftPosition = z.infer<typeof draftPositionSchema>;
 export type FindDraft = z.infer<typeof findDraftSchema>;
+
+/** After a kill between the commit and the closing of the draft, added photos have their rows. */
+export function listUnsavedPhotos(draft: FindDraft, savedPhotos: readonly Photo[]): Photo[] {
+  return draft.addedPhotos.filter((photo) => !savedPhotos.some(({ id }) => id === photo.id));
+}
+
+/** Returns the photos that the find will have once `draft` is saved. */
+export function listDraftPhotos(draft: FindDraft, savedPhotos: readonly Photo[]): Photo[] {
+  const keptPhotos = savedPhotos.filter(({ id }) => !draft.removedPhotoIds.includes(id));
+  return [...keptPhotos, ...listUnsavedPhotos(draft, savedPhotos)];
+}

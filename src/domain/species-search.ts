@@ -1,5 +1,5 @@
 import { GENUS_ENTRIES, SPECIES_CATALOG, type Species } from './species';
-import { foldSearchText, splitSearchTerms } from './text';
+import { splitSearchTerms } from './text';
 
 interface IndexEntry {
   species: Species;
@@ -13,7 +13,9 @@ interface IndexEntry {
 const IGNORED_TERM_PATTERN = /^(cf|kl)\.?$/;
 
 function splitWords(text: string): string[] {
-  return splitSearchTerms(text).filter((term) => !IGNORED_TERM_PATTERN.test(term));
+  // Keyboards differ in their apostrophe, and users often type none.
+  const terms = splitSearchTerms(text.replace(/['’]/g, '').replace(/-/g, ' '));
+  return terms.filter((term) => !IGNORED_TERM_PATTERN.test(term));
 }
 
 const SEARCH_INDEX = [...SPECIES_CATALOG, ...GENUS_ENTRIES].map((species): IndexEntry => {
@@ -21,18 +23,19 @@ const SEARCH_INDEX = [...SPECIES_CATALOG, ...GENUS_ENTRIES].map((species): Index
   return {
     species,
     wordsByName: names.map(splitWords),
-    text: foldSearchText([...names, ...species.synonyms].join(' ')),
+    text: [...names, ...species.synonyms].flatMap(splitWords).join(' '),
   };
 });
 
-/** A lower rank is a better match. */
+/** From best to worst: a whole name, a name's abbreviation, starts of words, any other match. */
 function getMatchRank({ wordsByName }: IndexEntry, terms: readonly string[]): number {
+  if (wordsByName.some((words) => words.join(' ') === terms.join(' '))) return 0;
   const abbreviatesName = wordsByName.some((words) =>
     terms.every((term, index) => words[index]?.startsWith(term)),
   );
-  if (abbreviatesName) return 0;
+  if (abbreviatesName) return 1;
   const words = wordsByName.flat();
-  return terms.every((term) => words.some((word) => word.startsWith(term))) ? 1 : 2;
+  return terms.every((term) => words.some((word) => word.startsWith(term))) ? 2 : 3;
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { Identification } from './enums';
 import { transliterateToLatin } from './serbian-script';
 import type { Locale } from './settings';
-import { getSpecies } from './species';
+import { createGenusEntry, getSpecies, type Species } from './species';
 
 /** Reserved for imported finds whose species is not in the catalog. */
 export const UNKNOWN_SPECIES_ID = 'unknown';
@@ -15,10 +15,22 @@ export interface Taxon {
   identification: Identification;
 }
 
+export function isGenusId(speciesId: string): boolean {
+  return speciesId.endsWith('-sp');
+}
+
 export function isValidTaxon({ speciesId, identification }: Taxon): boolean {
   if (speciesId === UNKNOWN_SPECIES_ID) return identification === 'certain';
-  const isGenusEntry = speciesId.endsWith('-sp');
-  return getSpecies(speciesId) !== undefined && isGenusEntry === (identification === 'genus');
+  if (!getSpecies(speciesId)) return false;
+  return isGenusId(speciesId) === (identification === 'genus');
+}
+
+/** Returns the taxon that `entry`, a species or a genus, stands for at `identification`. */
+export function createTaxon(entry: Species, identification: Identification): Taxon {
+  if (identification !== 'genus' && !isGenusId(entry.id)) {
+    return { speciesId: entry.id, identification };
+  }
+  return { speciesId: createGenusEntry(entry).id, identification: 'genus' };
 }
 
 /** Returns "Rana dalmatina", "Rana cf. dalmatina" or "Rana sp."; null for an unknown species. */

@@ -8,16 +8,40 @@ import { defineStoredValue } from './stored-value';
 /** The record of the draft, which outlives the process. */
 export const storedFindDraft = defineStoredValue('findDraft', findDraftSchema);
 
+/** Why a photo was not added, or not copied to the gallery. */
+export type PhotoIssue =
+  | 'cameraDenied'
+  | 'sourceUnavailable'
+  | 'limitReached'
+  | 'unreadable'
+  | 'storageFull'
+  | 'notStored'
+  | 'galleryDenied'
+  | 'galleryCopyFailed';
+
+/** The progress and the outcome of one use of the camera or the picker. */
+export interface PhotoBatch {
+  findId: string;
+  isRunning: boolean;
+  /** Zero while the camera or the picker is open. */
+  imageCount: number;
+  completedCount: number;
+  /** One entry per occurrence. */
+  issues: PhotoIssue[];
+}
+
 export interface FindStore {
   /** A copy of `storedFindDraft` for the screens. */
   draft$: Observable<FindDraft | null>;
-  /** Serializes adding photos, saving and discarding, so that none sees another half done. */
+  photoBatch$: Observable<PhotoBatch | null>;
+  /** Serializes adding photos, saving and deleting files, so that none sees another half done. */
   enqueueTask: EnqueueTask;
 }
 
 export function createFindStore(): FindStore {
   return {
     draft$: observable<FindDraft | null>(null),
+    photoBatch$: observable<PhotoBatch | null>(null),
     enqueueTask: createTaskQueue(),
   };
 }

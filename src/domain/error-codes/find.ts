@@ -1,1 +1,1 @@
-export type FindErrorCode = 'unreadableImage';
+export type FindErrorCode = 'futureDate' | 'noPosition' | 'unreadableImage';

@@ -51,21 +51,32 @@ export function deletePhotoFiles(context: AppContext, photoIds: readonly string[
   return deleteFiles(context, photoIds.map(getPhotoPath));
 }
 
-/** Deletes every file in the photo directory that neither a row nor the draft refers to. */
-export function deleteOrphanPhotos(context: AppContext): Promise<void> {
+/** Deletes those of `paths` that neither a row nor the draft refers to. */
+export function deleteUnreferencedPhotoFiles(
+  context: AppContext,
+  paths: readonly string[],
+): Promise<void> {
   const { services, database, stores } = context;
   return stores.find.enqueueTask(async () => {
     const draftPhotos = storedFindDraft.read(services.keyValueStore)?.addedPhotos ?? [];
     const draftPaths = new Set(draftPhotos.map(({ fileUri }) => fileUri));
-    const fileNames = await services.files.listDirectory(getPhotoDirectoryUri(context));
-    const paths = fileNames
-      .map((fileName) => PHOTO_DIRECTORY_PATH + fileName)
-      .filter((path) => !draftPaths.has(path));
-    const orphanPaths = await database.read((connection) =>
+    const pathsWithoutRow = await database.read((connection) =>
       listUnreferencedPhotoPaths(connection, paths),
     );
-    await deleteFiles(context, orphanPaths);
+    await deleteFiles(
+      context,
+      pathsWithoutRow.filter((path) => !draftPaths.has(path)),
+    );
   });
+}
+
+/** Deletes every file in the photo directory that neither a row nor the draft refers to. */
+export async function deleteOrphanPhotos(context: AppContext): Promise<void> {
+  const fileNames = await context.services.files.listDirectory(getPhotoDirectoryUri(context));
+  await deleteUnreferencedPhotoFiles(
+    context,
+    fileNames.map((fileName) => PHOTO_DIRECTORY_PATH + fileName),
+  );
 }
 
 async function deleteFiles({ services }: AppContext, paths: readonly string[]): Promise<void> {

@@ -1,0 +1,51 @@
+import { SPECIES_SUBGROUPS, type SpeciesGroup, type SpeciesSubgroup } from './enums';
+import { getGenusName, getSpecies, SPECIES_CATALOG, type Species } from './species';
+import { searchSpecies } from './species-search';
+import { isGenusId } from './taxon';
+
+const MAX_RECENT_COUNT = 5;
+const GENUS_QUERY_PATTERN = /\s(sp|сп)\.?\s*$/i;
+
+export interface SpeciesSection {
+  key: 'recent' | 'results' | SpeciesSubgroup;
+  entries: readonly Species[];
+}
+
+interface SpeciesFilter {
+  query: string;
+  /** Null for both groups. */
+  group: SpeciesGroup | null;
+}
+
+/**
+ * Returns the picker's sections: the ranked matches of a query, or else the recent entries
+ * followed by the catalog. Empty sections are left out.
+ */
+export function listSpeciesSections(
+  { query, group }: SpeciesFilter,
+  recentSpeciesIds: readonly string[],
+): SpeciesSection[] {
+  const isInGroup = (species: Species): boolean => group === null || species.group === group;
+  const recentEntries = recentSpeciesIds.flatMap((speciesId) => getSpecies(speciesId) ?? []);
+  const sections: SpeciesSection[] = query.trim()
+    ? [{ key: 'results', entries: listMatches(query).filter(isInGroup) }]
+    : [
+        { key: 'recent', entries: recentEntries.filter(isInGroup).slice(0, MAX_RECENT_COUNT) },
+        ...SPECIES_SUBGROUPS.map((key) => ({
+          key,
+          entries: SPECIES_CATALOG.filter(isInGroup).filter(({ subgroup }) => subgroup === key),
+        })),
+      ];
+  return sections.filter(({ entries }) => entries.length > 0);
+}
+
+/** A genus with one species in the catalog is offered only for a query such as "Bufo sp". */
+function listMatches(query: string): Species[] {
+  const matches = searchSpecies(query);
+  if (GENUS_QUERY_PATTERN.test(query)) return matches;
+  return matches.filter((entry) => !isGenusId(entry.id) || countGenusSpecies(entry) > 1);
+}
+
+function countGenusSpecies(entry: Species): number {
+  return SPECIES_CATALOG.filter((species) => getGenusName(species) === getGenusName(entry)).length;
+}

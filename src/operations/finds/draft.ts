@@ -1,0 +1,126 @@
+import { getFind, getLastTransectFind } from '@/database/finds';
+import { AppError } from '@/domain/app-error';
+import type { FindDraft } from '@/domain/find-draft';
+import { createFindFormValues, toFindFormValues, type FindFormValues } from '@/domain/find-form';
+import { getFixPosition } from '@/domain/find-position';
+import { getPhotoPath } from '@/domain/photo';
+import type { SqlConnection } from '@/services/database';
+import { storedFindDraft } from '@/state/find-store';
+
+import type { AppContext } from '../context';
+import { deleteUnreferencedPhotoFiles } from '../photos/photo-files';
+
+interface NewDraftRequest {
+  transectId: string | null;
+  prefill?: unknown;
+}
+
+/** A find to edit or continue, or a new one. */
+export type DraftRequest = { findId: string } | NewDraftRequest;
+
+const UNCHANGED_FIELDS = { isChanged: false, addedPhotos: [], removedPhotoIds: [] };
+
+/** Returns the draft if it belongs to `findId`. */
+export function getDraft({ stores }: AppContext, findId: string): FindDraft | null {
+  const draft = stores.find.draft$.peek();
+  return draft?.findId === findId ? draft : null;
+}
+
+export function setDraft({ stores, services }: AppContext, draft: FindDraft | null): void {
+  stores.find.draft$.set(draft);
+  if (draft) storedFindDraft.write(services.keyValueStore, draft);
+  else storedFindDraft.remove(services.keyValueStore);
+}
+
+/** Applies the changes to the draft of `findId`. Does nothing once that draft is closed. */
+export function updateDraft(
+  context: AppContext,
+  findId: string,
+  getChanges: (draft: FindDraft) => Partial<FindDraft>,
+): void {
+  const draft = getDraft(context, findId);
+  if (draft) setDraft(context, { ...draft, ...getChanges(draft) });
+}
+
+export function setDraftValues(context: AppContext, findId: string, values: FindFormValues): void {
+  updateDraft(context, findId, () => ({ values: { ...values }, isChanged: true }));
+}
+
+/**
+ * Opens the draft that `request` names. A changed draft of another find is never replaced: it is
+ * returned with `isRequested` false, and the user decides whether to continue or discard it.
+ */
+export function openDraft(
+  context: AppContext,
+  request: DraftRequest,
+): Promise<{ draft: FindDraft; isRequested: boolean }> {
+  const { draft$ } = context.stores.find;
+  const requestedDraft = 'findId' in request ? getDraft(context, request.findId) : null;
+  if (requestedDraft) return Promise.resolve({ draft: requestedDraft, isRequested: true });
+  return context.database.read(async (connection) => {
+    const currentDraft = draft$.peek();
+    if (currentDraft?.isChanged) return { draft: currentDraft, isRequested: false };
+    const draft =
+      'findId' in request
+        ? await createEditDraft(connection, request.findId)
+        : await createNewDraft(context, connection, request);
+    setDraft(context, draft);
+    return { draft, isRequested: true };
+  });
+}
+
+async function createNewDraft(
+  { services }: AppContext,
+  connection: SqlConnection,
+  { transectId, prefill }: NewDraftRequest,
+): Promise<FindDraft> {
+  const previousFind = transectId ? await getLastTransectFind(connection, transectId) : null;
+  return {
+    ...UNCHANGED_FIELDS,
+    findId: services.generateId(),
+    transectId,
+    isNew: true,
+    values: createFindFormValues(previousFind, prefill),
+    position: null,
+    observedAt: null,
+  };
+}
+
+async function createEditDraft(connection: SqlConnection, findId: string): Promise<FindDraft> {
+  const find = await getFind(connection, findId);
+  if (!find) throw new AppError('common.recordNotFound', { table: 'finds', id: findId });
+  return {
+    ...UNCHANGED_FIELDS,
+    findId,
+    transectId: find.transectId,
+    isNew: false,
+    values: toFindFormValues(find),
+    position: { ...getFixPosition(find), lastKnownAgeMs: null },
+    observedAt: find.observedAt,
+  };
+}
+
+/** Removes a photo from the form. A saved photo keeps its row and file until the find is saved. */
+export async function removeDraftPhoto(
+  context: AppContext,
+  findId: string,
+  photoId: string,
+): Promise<void> {
+  updateDraft(context, findId, ({ addedPhotos, removedPhotoIds }) => ({
+    isChanged: true,
+    addedPhotos: addedPhotos.filter(({ id }) => id !== photoId),
+    removedPhotoIds: [...removedPhotoIds, photoId],
+  }));
+  await deleteUnreferencedPhotoFiles(context, [getPhotoPath(photoId)]);
+}
+
+/** Closes the draft of `findId` at once, then deletes the files of the photos that it added. */
+export async function discardDraft(context: AppContext, findId: string): Promise<void> {
+  const draft = getDraft(context, findId);
+  if (!draft) return;
+  setDraft(context, null);
+  await deleteUnreferencedPhotoFiles(
+    context,
+    draft.addedPhotos.map(({ fileUri }) => fileUri),
+  );
+}
