@@ -29,9 +29,13 @@ export type Photo = z.infer<typeof photoSchema>;
 
 export const PHOTO_FIELD_NAMES = photoSchema.keyof().options;
 
+export function getPhotoFileName(photoId: string): string {
+  return `${photoId}.jpg`;
+}
+
 /** Returns a photo's path within the document directory, and within a KMZ or a backup. */
 export function getPhotoPath(photoId: string): string {
-  return `${PHOTO_DIRECTORY_PATH}${photoId}.jpg`;
+  return PHOTO_DIRECTORY_PATH + getPhotoFileName(photoId);
 }
 
 const EXIF_DATE_TIME_PATTERN = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/;

@@ -31,3 +31,8 @@ export function createTimestamp(epochMs: number, utcOffsetMinutes: number): Time
 export function toEpochMs(timestamp: Timestamp): number {
   return Date.parse(timestamp);
 }
+
+/** Returns the local date of `timestamp`, such as "2026-05-09". */
+export function getDatePart(timestamp: Timestamp): string {
+  return timestamp.slice(0, 'YYYY-MM-DD'.length);
+}
