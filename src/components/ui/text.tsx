@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+/** Text that is already large scales less, as it does in both systems' own apps. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: 1.2,
+  title: 1.3,
+  heading: 1.6,
+  figureLarge: 1.4,
+  figure: 1.6,
+};
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Defaults to `onSurfaceVariant` for captions and labels, and to `onSurface` otherwise. */
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const isMuted = variant === 'caption' || variant === 'label';
+  const colorName = color ?? (isMuted ? 'onSurfaceVariant' : 'onSurface');
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[TYPOGRAPHY[variant], { color: colors[colorName], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

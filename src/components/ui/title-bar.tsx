@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '@/constants/theme';
+
+import { Text } from './text';
+
+interface TitleBarProps {
+  title?: string;
+  subtitle?: string;
+  isLarge?: boolean;
+  leading?: ReactNode;
+  /** The buttons after the title. */
+  children?: ReactNode;
+}
+
+export function TitleBar({
+  title,
+  subtitle,
+  isLarge,
+  leading,
+  children,
+}: TitleBarProps): ReactNode {
+  return (
+    <View style={styles.bar}>
+      {leading}
+      <View style={styles.texts}>
+        {title ? (
+          <Text role="heading" variant={isLarge ? 'largeTitle' : 'title'} numberOfLines={2}>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="subhead" color="onSurfaceVariant" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {children ? <View style={styles.buttons}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: SIZES.touchTarget + SPACING.sm + SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+    pointerEvents: 'box-none',
+  },
+  texts: { flex: 1, pointerEvents: 'none' },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+});
