@@ -2,6 +2,7 @@ const ES_MODULE_PACKAGES = [
   '@exodus',
   '@formatjs',
   '@iconify-icons',
+  '@nodable',
   '@shopify/flash-list',
   'kdbush',
   'lucide-react-native',

@@ -1,1 +1,9 @@
-export type ImportErrorCode = 'fileTooLarge';
+export type ImportErrorCode =
+  | 'backupArchive'
+  | 'encodingMismatch'
+  | 'entityDeclaration'
+  | 'malformedXml'
+  | 'nestingTooDeep'
+  | 'notKml'
+  | 'truncatedXml'
+  | 'unsupportedEncoding';

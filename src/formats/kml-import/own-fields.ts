@@ -1,0 +1,58 @@
+import {
+  CONDITION_ENUMS,
+  FIND_ENUMS,
+  IDENTIFICATIONS,
+  TRANSECT_SOURCES,
+  TRANSECT_STATUSES,
+} from '@/domain/enums';
+import { sanitizeOptionalText } from '@/domain/text';
+
+import type { KmlField } from '../kml/kml-keys';
+import type { DataEntry } from './placemark';
+
+/** A placemark's data by lower-case key, since some tools change the case of field names. */
+export type OwnValues = ReadonlyMap<string, string>;
+
+const TEXT_KEYS = new Set(['name', 'observer', 'notes']);
+const ID_KEYS = new Set(['id', 'transectId', 'routeId']);
+
+const ENUM_CODES_BY_LOWER_CASE = new Map<string, string>(
+  [CONDITION_ENUMS, FIND_ENUMS, { IDENTIFICATIONS, TRANSECT_SOURCES, TRANSECT_STATUSES }]
+    .flatMap((enums) => Object.values<readonly string[]>(enums).flat())
+    .map((code) => [code.toLowerCase(), code]),
+);
+
+const BOOLEANS_BY_TEXT = new Map([
+  ['1', true],
+  ['true', true],
+  ['0', false],
+  ['false', false],
+]);
+
+export function indexValues(data: readonly DataEntry[]): OwnValues {
+  const values = new Map<string, string>();
+  for (const { key, value } of data) values.set(key.toLowerCase(), value);
+  return values;
+}
+
+/** Converts each field's text to its type. An absent or empty value is null. Nothing is validated. */
+export function readFieldValues(
+  fields: readonly KmlField[],
+  values: OwnValues,
+): Record<string, unknown> {
+  const record: Record<string, unknown> = {};
+  for (const field of fields) {
+    const text = values.get(field.key.toLowerCase());
+    record[field.key] = text ? convertValue(field, text) : null;
+  }
+  return record;
+}
+
+function convertValue({ key, type }: KmlField, text: string): unknown {
+  if (type === 'int' || type === 'double') return Number(text);
+  if (TEXT_KEYS.has(key)) return sanitizeOptionalText(text);
+  const lowerCaseText = text.toLowerCase();
+  if (type === 'bool') return BOOLEANS_BY_TEXT.get(lowerCaseText);
+  if (ID_KEYS.has(key)) return lowerCaseText;
+  return ENUM_CODES_BY_LOWER_CASE.get(lowerCaseText) ?? text;
+}
