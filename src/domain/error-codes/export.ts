@@ -1,1 +1,1 @@
-export type ExportErrorCode = 'nothingToExport';
+export type ExportErrorCode = 'nothingToExport' | 'transectTooLarge';

@@ -1,0 +1,108 @@
+/** The HTML that Google Earth shows for a placemark. It never contains "]]>", so CDATA can hold it. */
+import type { TFunction } from 'i18next';
+
+import { CONDITION_ENUMS, FIND_ENUMS } from '@/domain/enums';
+import type { Find } from '@/domain/find';
+import { getPhotoPath, type Photo } from '@/domain/photo';
+import { getDatePart, MS_PER_MINUTE, type Timestamp } from '@/domain/timestamp';
+import type { Transect } from '@/domain/transect';
+
+import type { FieldName } from '../field-labels';
+import { escapeXml } from '../xml-text';
+
+const PHOTO_WIDTH_PX = 360;
+
+type EnumName = keyof typeof FIND_ENUMS | keyof typeof CONDITION_ENUMS;
+
+export interface FindNames {
+  scientificName: string | null;
+  localName: string;
+  mgrsSquare: string | null;
+}
+
+/** Google Earth substitutes "$[key]" in a balloon, so the dollar sign is escaped too. */
+function escapeHtml(text: string): string {
+  return escapeXml(text).replaceAll('$', '&#36;').replaceAll('\n', '<br>');
+}
+
+function formatLocalTime(timestamp: Timestamp): string {
+  return `${getDatePart(timestamp)} ${timestamp.slice(11, 16)}`;
+}
+
+function formatQuantity(value: number | null, unit: string): string | null {
+  return value === null ? null : `${Math.round(value)} ${unit}`;
+}
+
+function formatNotes(notes: string | null): string {
+  return notes === null ? '' : `<p>${escapeHtml(notes)}</p>`;
+}
+
+function formatPhoto({ id }: Photo): string {
+  return `<p><img src="${getPhotoPath(id)}" width="${PHOTO_WIDTH_PX}"></p>`;
+}
+
+/** Returns a function that formats a table row, or nothing for a null value. */
+function createRowFormatter(
+  t: TFunction,
+  name: FieldName,
+): (html: string | number | null) => string {
+  const rowStart = `<tr><td>${t(`fields.label.${name}`)}</td><td><b>`;
+  return (html) => (html === null ? '' : `${rowStart}${html}</b></td></tr>`);
+}
+
+/** Translates each enum value once, since a translation costs more than a whole placemark. */
+function createEnumRowsFormatter<Name extends EnumName>(
+  t: TFunction,
+  enums: Record<Name, readonly string[]>,
+): (record: Record<Name, string | null>) => string {
+  const fields = (Object.keys(enums) as Name[]).map((name) => {
+    const formatRow = createRowFormatter(t, name);
+    const labels: Record<string, string> = t(`fields.${name as EnumName}`, { returnObjects: true });
+    const rows = enums[name].map((code) => [code, formatRow(labels[code] ?? code)] as const);
+    return { name, rowsByCode: new Map<string | null, string>(rows) };
+  });
+  return (record) => fields.map(({ name, rowsByCode }) => rowsByCode.get(record[name])).join('');
+}
+
+export function createFindBalloonFormatter(
+  t: TFunction,
+): (find: Find, names: FindNames, photos: readonly Photo[]) => string {
+  const formatTimeRow = createRowFormatter(t, 'observedAt');
+  const formatAbundanceRow = createRowFormatter(t, 'abundance');
+  const formatEnumRows = createEnumRowsFormatter(t, FIND_ENUMS);
+  const formatAltitudeRow = createRowFormatter(t, 'altitudeM');
+  const formatAccuracyRow = createRowFormatter(t, 'accuracyM');
+  const formatSquareRow = createRowFormatter(t, 'mgrsSquare');
+  return (find, { scientificName, localName, mgrsSquare }, photos) => {
+    const subtitle = scientificName === null ? '' : `<br><i>${scientificName}</i>`;
+    const rows =
+      formatTimeRow(formatLocalTime(find.observedAt)) +
+      formatAbundanceRow(find.abundance) +
+      formatEnumRows(find) +
+      formatAltitudeRow(formatQuantity(find.altitudeM, 'm')) +
+      formatAccuracyRow(formatQuantity(find.accuracyM, 'm')) +
+      formatSquareRow(mgrsSquare);
+    return `<h3>${localName}${subtitle}</h3><table>${rows}</table>${formatNotes(find.notes)}${photos.map(formatPhoto).join('')}`;
+  };
+}
+
+export function createTransectBalloonFormatter(t: TFunction): (transect: Transect) => string {
+  const formatObserverRow = createRowFormatter(t, 'observer');
+  const formatStartRow = createRowFormatter(t, 'startedAt');
+  const formatEndRow = createRowFormatter(t, 'endedAt');
+  const formatLengthRow = createRowFormatter(t, 'distanceM');
+  const formatDurationRow = createRowFormatter(t, 'activeDurationMs');
+  const formatEnumRows = createEnumRowsFormatter(t, CONDITION_ENUMS);
+  return (transect) => {
+    // The stored duration of an active transect omits the time since it was resumed.
+    const durationMs = transect.status === 'active' ? null : transect.activeDurationMs;
+    const rows =
+      formatObserverRow(transect.observer && escapeHtml(transect.observer)) +
+      formatStartRow(formatLocalTime(transect.startedAt)) +
+      formatEndRow(transect.endedAt && formatLocalTime(transect.endedAt)) +
+      formatLengthRow(formatQuantity(transect.distanceM, 'm')) +
+      formatDurationRow(formatQuantity(durationMs && durationMs / MS_PER_MINUTE, 'min')) +
+      formatEnumRows(transect);
+    return `<h3>${escapeHtml(transect.name)}</h3><table>${rows}</table>${formatNotes(transect.notes)}`;
+  };
+}

@@ -1,0 +1,106 @@
+import { isOptionEnabled } from '@/domain/export-options';
+import { getPhotoPath, type Photo } from '@/domain/photo';
+import { createPhaseMonitor } from '@/domain/task-monitor';
+import { getVolumeFileName } from '@/formats/archive/volumes';
+import { writeZip } from '@/formats/archive/zip-writer';
+import { writeKml, type KmlOutput } from '@/formats/kml/kml-writer';
+import type { FileWriter } from '@/services/files';
+
+import { getPhotoUri, streamToFile } from '../storage';
+import { createZipInput, type ExportJob, type WrittenFiles } from './export-job';
+
+/** Google Earth opens the first KML entry of a KMZ. */
+const KMZ_DOCUMENT_PATH = 'doc.kml';
+
+interface KmlVolume {
+  documentUri: string;
+  photoIds: string[];
+}
+
+/** Writes each volume's document under a temporary name, since the final one has the volume count. */
+async function writeDocuments(
+  job: ExportJob,
+): Promise<{ volumes: KmlVolume[]; missingPhotoCount: number }> {
+  const { files } = job.context.services;
+  const includePhotos = isOptionEnabled(job.request, 'includePhotos');
+  const volumes: KmlVolume[] = [];
+  let writer: FileWriter | undefined;
+  let missingPhotoCount = 0;
+
+  function closeWriter(): void {
+    writer?.close();
+    writer = undefined;
+  }
+
+  const output: KmlOutput = {
+    async startVolume() {
+      closeWriter();
+      const documentUri = `${job.directoryUri}volume-${volumes.length}.tmp`;
+      volumes.push({ documentUri, photoIds: [] });
+      writer = await files.openWriter(documentUri);
+    },
+    write(bytes, photos = []) {
+      writer?.write(bytes);
+      for (const { id } of photos) volumes.at(-1)?.photoIds.push(id);
+    },
+    async selectPhotos(candidates) {
+      const selection = { photos: [] as Photo[], sizeBytes: 0 };
+      if (!includePhotos) return selection;
+      for (const photo of candidates) {
+        const sizeBytes = await files.getFileSize(getPhotoUri(job.context, photo.id));
+        if (sizeBytes === null) {
+          missingPhotoCount += 1;
+        } else {
+          selection.photos.push(photo);
+          selection.sizeBytes += sizeBytes;
+        }
+      }
+      return selection;
+    },
+  };
+
+  try {
+    await writeKml(job.source, job.info, output, job.maxVolumeBytes);
+  } finally {
+    closeWriter();
+  }
+  return { volumes, missingPhotoCount };
+}
+
+export async function writeKmlFiles(job: ExportJob): Promise<WrittenFiles> {
+  const { volumes } = await writeDocuments(job);
+  const fileNames: string[] = [];
+  for (const [index, { documentUri }] of volumes.entries()) {
+    const fileName = getVolumeFileName(job.baseName, 'kml', index, volumes.length);
+    await job.context.services.files.moveFile(documentUri, job.directoryUri + fileName);
+    fileNames.push(fileName);
+  }
+  return { fileNames };
+}
+
+export async function writeKmzFiles(job: ExportJob): Promise<WrittenFiles> {
+  const { context, archiveMonitor } = job;
+  const { volumes, missingPhotoCount } = await writeDocuments(job);
+  const volumeCount = volumes.length;
+  const fileNames: string[] = [];
+  for (const [index, { documentUri, photoIds }] of volumes.entries()) {
+    const fileName = getVolumeFileName(job.baseName, 'kmz', index, volumeCount);
+    const inputs = [
+      createZipInput(context, KMZ_DOCUMENT_PATH, documentUri, 'DEFLATE'),
+      ...photoIds.map((id) =>
+        createZipInput(context, getPhotoPath(id), getPhotoUri(context, id), 'STORE'),
+      ),
+    ];
+    const monitor = createPhaseMonitor(
+      archiveMonitor,
+      index / volumeCount,
+      (index + 1) / volumeCount,
+    );
+    await streamToFile(context, job.directoryUri + fileName, (writer) =>
+      writeZip(inputs, writer, monitor),
+    );
+    await context.services.files.deleteFile(documentUri);
+    fileNames.push(fileName);
+  }
+  return { fileNames, missingPhotoCount };
+}
