@@ -4,9 +4,11 @@ import type { TFunction } from 'i18next';
 import { CONDITION_ENUMS, FIND_ENUMS } from '@/domain/enums';
 import type { Find } from '@/domain/find';
 import { getPhotoPath, type Photo } from '@/domain/photo';
-import { getDatePart, MS_PER_MINUTE, type Timestamp } from '@/domain/timestamp';
-import type { Transect } from '@/domain/transect';
+import { getDatePart, toEpochMs, type Timestamp } from '@/domain/timestamp';
+import { getActiveDurationMs, type Transect } from '@/domain/transect';
+import { FORMATTERS } from '@/i18n/formatters';
 
+import type { DocumentInfo } from '../export-source';
 import type { FieldName } from '../field-labels';
 import { escapeXml } from '../xml-text';
 
@@ -14,7 +16,7 @@ const PHOTO_WIDTH_PX = 360;
 
 type EnumName = keyof typeof FIND_ENUMS | keyof typeof CONDITION_ENUMS;
 
-export interface FindNames {
+interface FindNames {
   scientificName: string | null;
   localName: string;
   mgrsSquare: string | null;
@@ -25,12 +27,9 @@ function escapeHtml(text: string): string {
   return escapeXml(text).replaceAll('$', '&#36;').replaceAll('\n', '<br>');
 }
 
+/** The screens' date formatter would take longer than the rest of a placemark. */
 function formatLocalTime(timestamp: Timestamp): string {
   return `${getDatePart(timestamp)} ${timestamp.slice(11, 16)}`;
-}
-
-function formatQuantity(value: number | null, unit: string): string | null {
-  return value === null ? null : `${Math.round(value)} ${unit}`;
 }
 
 function formatNotes(notes: string | null): string {
@@ -79,14 +78,19 @@ export function createFindBalloonFormatter(
       formatTimeRow(formatLocalTime(find.observedAt)) +
       formatAbundanceRow(find.abundance) +
       formatEnumRows(find) +
-      formatAltitudeRow(formatQuantity(find.altitudeM, 'm')) +
-      formatAccuracyRow(formatQuantity(find.accuracyM, 'm')) +
+      formatAltitudeRow(find.altitudeM === null ? null : `${Math.round(find.altitudeM)} m`) +
+      formatAccuracyRow(find.accuracyM === null ? null : `±${Math.ceil(find.accuracyM)} m`) +
       formatSquareRow(mgrsSquare);
     return `<h3>${localName}${subtitle}</h3><table>${rows}</table>${formatNotes(find.notes)}${photos.map(formatPhoto).join('')}`;
   };
 }
 
-export function createTransectBalloonFormatter(t: TFunction): (transect: Transect) => string {
+export function createTransectBalloonFormatter({
+  createdAt,
+  locale,
+  t,
+}: DocumentInfo): (transect: Transect) => string {
+  const { formatDuration, formatKilometers } = FORMATTERS[locale];
   const formatObserverRow = createRowFormatter(t, 'observer');
   const formatStartRow = createRowFormatter(t, 'startedAt');
   const formatEndRow = createRowFormatter(t, 'endedAt');
@@ -94,14 +98,13 @@ export function createTransectBalloonFormatter(t: TFunction): (transect: Transec
   const formatDurationRow = createRowFormatter(t, 'activeDurationMs');
   const formatEnumRows = createEnumRowsFormatter(t, CONDITION_ENUMS);
   return (transect) => {
-    // The stored duration of an active transect omits the time since it was resumed.
-    const durationMs = transect.status === 'active' ? null : transect.activeDurationMs;
+    const durationMs = getActiveDurationMs(transect, toEpochMs(createdAt));
     const rows =
       formatObserverRow(transect.observer && escapeHtml(transect.observer)) +
       formatStartRow(formatLocalTime(transect.startedAt)) +
       formatEndRow(transect.endedAt && formatLocalTime(transect.endedAt)) +
-      formatLengthRow(formatQuantity(transect.distanceM, 'm')) +
-      formatDurationRow(formatQuantity(durationMs && durationMs / MS_PER_MINUTE, 'min')) +
+      formatLengthRow(formatKilometers(transect.distanceM)) +
+      formatDurationRow(durationMs === null ? null : formatDuration(durationMs)) +
       formatEnumRows(transect);
     return `<h3>${escapeHtml(transect.name)}</h3><table>${rows}</table>${formatNotes(transect.notes)}`;
   };

@@ -1,4 +1,4 @@
-/** Typed ExtendedData, which QGIS reads as attribute columns. */
+/** ExtendedData, which QGIS reads as attribute columns. */
 import type { TFunction } from 'i18next';
 
 import type { Find } from '@/domain/find';
@@ -17,10 +17,10 @@ import {
 
 type KmlValue = string | number | boolean | null;
 
-/** Written for readers in other programs. The importer derives them again. */
-const DERIVED_FIND_KEYS = ['scientificName', 'localName', 'mgrsSquare', PHOTOS_KML_KEY] as const;
+/** The first three are for other programs: the importer derives them again. */
+const EXTRA_FIND_KEYS = ['scientificName', 'localName', 'mgrsSquare', PHOTOS_KML_KEY] as const;
 
-export type FindExtraData = Record<(typeof DERIVED_FIND_KEYS)[number], string | null>;
+export type FindExtraData = Record<(typeof EXTRA_FIND_KEYS)[number], string | null>;
 export type TrackData = Record<TrackKmlKey, string>;
 
 const TRANSECT_SCHEMA_ID = 'transectFields';
@@ -36,7 +36,7 @@ export function formatSchemas(t: TFunction): string {
   const trackFields = TRACK_KML_KEYS.map((key) =>
     formatSimpleField(key, 'string', t(`export.document.${key}`)),
   );
-  const extraFields = DERIVED_FIND_KEYS.map((key) =>
+  const extraFields = EXTRA_FIND_KEYS.map((key) =>
     formatSimpleField(key, 'string', getColumnLabel(t, key)),
   );
   return `<Schema name="transect" id="${TRANSECT_SCHEMA_ID}">
@@ -45,30 +45,49 @@ ${formatFields(TRANSECT_KML_FIELDS)}${trackFields.join('')}</Schema>
 ${formatFields(FIND_KML_FIELDS)}${extraFields.join('')}</Schema>\n`;
 }
 
-function formatSimpleData(key: string, content: string | number): string {
-  return `<SimpleData name="${key}">${content}</SimpleData>`;
+/** How the values of a placemark are spelled. */
+export interface KmlDataSyntax {
+  formatValue(key: string, content: string | number): string;
+  wrapValues(schemaId: string, values: string): string;
 }
 
-function formatValue(key: string, value: KmlValue): string {
+/** GDAL, and so QGIS, gives each column the type that its Schema declares. */
+export const TYPED_DATA_SYNTAX: KmlDataSyntax = {
+  formatValue: (key, content) => `<SimpleData name="${key}">${content}</SimpleData>`,
+  wrapValues: (schemaId, values) =>
+    `<ExtendedData><SchemaData schemaUrl="#${schemaId}">${values}</SchemaData></ExtendedData>`,
+};
+
+/** For a KMZ, in which GDAL 3.6 does not find a Schema and would show no SimpleData at all. */
+export const UNTYPED_DATA_SYNTAX: KmlDataSyntax = {
+  formatValue: (key, content) => `<Data name="${key}"><value>${content}</value></Data>`,
+  wrapValues: (_schemaId, values) => `<ExtendedData>${values}</ExtendedData>`,
+};
+
+function formatValue(syntax: KmlDataSyntax, key: string, value: KmlValue): string {
   if (value === null) return '';
-  return formatSimpleData(key, typeof value === 'string' ? escapeXml(value) : Number(value));
-}
-
-function formatExtendedData(schemaId: string, elements: string): string {
-  return `<ExtendedData><SchemaData schemaUrl="#${schemaId}">${elements}</SchemaData></ExtendedData>`;
+  return syntax.formatValue(key, typeof value === 'string' ? escapeXml(value) : Number(value));
 }
 
 /** `track` holds only numbers and timestamps, so its long lists are not escaped. */
-export function formatTransectData(transect: Transect, track: TrackData | null): string {
-  let elements = '';
-  for (const { key } of TRANSECT_KML_FIELDS) elements += formatValue(key, transect[key]);
-  if (track) for (const key of TRACK_KML_KEYS) elements += formatSimpleData(key, track[key]);
-  return formatExtendedData(TRANSECT_SCHEMA_ID, elements);
+export function formatTransectData(
+  syntax: KmlDataSyntax,
+  transect: Transect,
+  track: TrackData | null,
+): string {
+  let values = '';
+  for (const { key } of TRANSECT_KML_FIELDS) values += formatValue(syntax, key, transect[key]);
+  if (track) for (const key of TRACK_KML_KEYS) values += syntax.formatValue(key, track[key]);
+  return syntax.wrapValues(TRANSECT_SCHEMA_ID, values);
 }
 
-export function formatFindData(find: Find, extraData: FindExtraData): string {
-  let elements = '';
-  for (const { key } of FIND_KML_FIELDS) elements += formatValue(key, find[key]);
-  for (const key of DERIVED_FIND_KEYS) elements += formatValue(key, extraData[key]);
-  return formatExtendedData(FIND_SCHEMA_ID, elements);
+export function formatFindData(
+  syntax: KmlDataSyntax,
+  find: Find,
+  extraData: FindExtraData,
+): string {
+  let values = '';
+  for (const { key } of FIND_KML_FIELDS) values += formatValue(syntax, key, find[key]);
+  for (const key of EXTRA_FIND_KEYS) values += formatValue(syntax, key, extraData[key]);
+  return syntax.wrapValues(FIND_SCHEMA_ID, values);
 }

@@ -1,3 +1,4 @@
+import { getSpeciesIconName } from '@/constants/species-icons';
 import type { Find } from '@/domain/find';
 import { getMgrsSquare } from '@/domain/mgrs';
 import type { Photo } from '@/domain/photo';
@@ -8,9 +9,9 @@ import type { DocumentInfo } from '../export-source';
 import { getFindTitle } from '../field-labels';
 import { formatTextElement } from '../xml-text';
 import { createFindBalloonFormatter, createTransectBalloonFormatter } from './kml-balloons';
-import { formatFindData, formatTransectData } from './kml-data';
+import { formatFindData, formatTransectData, type KmlDataSyntax } from './kml-data';
 import { kmlPhotoSchema } from './kml-keys';
-import { getFindStyleId, TRANSECT_STYLE_ID } from './kml-styles';
+import { TRANSECT_STYLE_ID } from './kml-styles';
 import { formatKmlPosition, type KmlTrack } from './kml-track';
 
 const PHOTO_KEYS = kmlPhotoSchema.keyof().options;
@@ -25,13 +26,17 @@ function formatPlacemark(name: string, balloon: string, otherChildren: string): 
   return `<Placemark>${formatTextElement('name', name)}<Snippet/><description><![CDATA[${balloon}]]></description>${otherChildren}</Placemark>\n`;
 }
 
-export function createPlacemarkFormatter({ locale, t }: DocumentInfo): PlacemarkFormatter {
-  const formatTransectBalloon = createTransectBalloonFormatter(t);
+export function createPlacemarkFormatter(
+  info: DocumentInfo,
+  syntax: KmlDataSyntax,
+): PlacemarkFormatter {
+  const { locale, t } = info;
+  const formatTransectBalloon = createTransectBalloonFormatter(info);
   const formatFindBalloon = createFindBalloonFormatter(t);
   const unknownSpeciesName = t('fields.unknownSpecies');
   return {
     formatTransect(transect, track) {
-      const data = formatTransectData(transect, track?.data ?? null);
+      const data = formatTransectData(syntax, transect, track?.data ?? null);
       return formatPlacemark(
         transect.name,
         formatTransectBalloon(transect),
@@ -49,8 +54,8 @@ export function createPlacemarkFormatter({ locale, t }: DocumentInfo): Placemark
         getFindTitle(find, unknownSpeciesName),
         formatFindBalloon(find, extraData, photos),
         `<TimeStamp><when>${find.observedAt}</when></TimeStamp>` +
-          `<styleUrl>#${getFindStyleId(find.speciesId)}</styleUrl>` +
-          formatFindData(find, extraData) +
+          `<styleUrl>#${getSpeciesIconName(find.speciesId)}</styleUrl>` +
+          formatFindData(syntax, find, extraData) +
           `<Point><coordinates>${formatKmlPosition(find)}</coordinates></Point>`,
       );
     },

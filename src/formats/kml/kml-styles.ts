@@ -1,19 +1,8 @@
-import { SPECIES_SUBGROUPS } from '@/domain/enums';
-import { getSpecies } from '@/domain/species';
+import { SPECIES_ICONS } from '@/constants/species-icons';
+import { THEMES } from '@/constants/theme';
 
-const SPECIES_COLORS = {
-  frog: '#9CBF6B',
-  salamander: '#F0C245',
-  turtle: '#C9A27A',
-  lizard: '#7DBDB5',
-  snake: '#D98C8C',
-  unknown: '#BBBBBB',
-};
-const TRACE = '#F2A541';
-
+/** A find's style id is the name of its species icon. */
 export const TRANSECT_STYLE_ID = 'transect';
-
-const FIND_STYLE_IDS = [...SPECIES_SUBGROUPS, 'unknown'] as const;
 
 /** A white disc with a dark rim, which each style tints. It is inline so that no file is fetched. */
 const DISC_ICON_URI =
@@ -27,14 +16,11 @@ function toKmlColor(hexColor: string): string {
   return hexColor.replace(/#(..)(..)(..)/, 'ff$3$2$1').toLowerCase();
 }
 
-export function getFindStyleId(speciesId: string): (typeof FIND_STYLE_IDS)[number] {
-  return getSpecies(speciesId)?.subgroup ?? 'unknown';
-}
-
 export function formatStyles(): string {
-  const lineStyle = `<LineStyle><color>${toKmlColor(TRACE)}</color><width>4</width></LineStyle>`;
-  const findStyles = FIND_STYLE_IDS.map((id) => {
-    const iconStyle = `<IconStyle><color>${toKmlColor(SPECIES_COLORS[id])}</color><scale>0.8</scale><Icon><href>${DISC_ICON_URI}</href></Icon></IconStyle>`;
+  // Satellite imagery is dark, whatever the app's theme.
+  const lineStyle = `<LineStyle><color>${toKmlColor(THEMES.dark.colors.trace)}</color><width>4</width></LineStyle>`;
+  const findStyles = Object.entries(SPECIES_ICONS).map(([id, { color }]) => {
+    const iconStyle = `<IconStyle><color>${toKmlColor(color)}</color><scale>0.8</scale><Icon><href>${DISC_ICON_URI}</href></Icon></IconStyle>`;
     return `<Style id="${id}">${iconStyle}<LabelStyle><scale>0.7</scale></LabelStyle>${BALLOON_STYLE}</Style>\n`;
   });
   return `<Style id="${TRANSECT_STYLE_ID}">${lineStyle}${BALLOON_STYLE}</Style>\n${findStyles.join('')}`;

@@ -6,7 +6,7 @@ import type { Transect } from '@/domain/transect';
 import { createVolumeSplitter } from '../archive/volumes';
 import { encodeText, listFindGroups, type DocumentInfo, type ExportSource } from '../export-source';
 import { formatTextElement, XML_DECLARATION } from '../xml-text';
-import { formatSchemas } from './kml-data';
+import { formatSchemas, TYPED_DATA_SYNTAX, UNTYPED_DATA_SYNTAX } from './kml-data';
 import { createPlacemarkFormatter } from './kml-placemarks';
 import { formatStyles } from './kml-styles';
 import { readKmlTrack } from './kml-track';
@@ -19,6 +19,12 @@ export interface KmlOutput {
   write(bytes: Uint8Array, photos?: readonly Photo[]): void;
   /** Returns those of `photos` that go into the archive, and their total size. */
   selectPhotos(photos: readonly Photo[]): Promise<{ photos: Photo[]; sizeBytes: number }>;
+}
+
+interface KmlOptions {
+  /** True for the document of a KMZ. */
+  isArchive: boolean;
+  maxVolumeBytes?: number;
 }
 
 const FOLDER_END = encodeText('</Folder>\n');
@@ -39,10 +45,13 @@ export async function writeKml(
   source: ExportSource,
   info: DocumentInfo,
   output: KmlOutput,
-  maxVolumeBytes = MAX_VOLUME_BYTES,
+  { isArchive, maxVolumeBytes = MAX_VOLUME_BYTES }: KmlOptions,
 ): Promise<void> {
   const documentStart = encodeText(formatDocumentStart(info));
-  const placemarks = createPlacemarkFormatter(info);
+  const placemarks = createPlacemarkFormatter(
+    info,
+    isArchive ? UNTYPED_DATA_SYNTAX : TYPED_DATA_SYNTAX,
+  );
   const assignVolume = createVolumeSplitter(maxVolumeBytes);
   let volumeIndex = 0;
 

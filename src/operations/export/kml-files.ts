@@ -60,7 +60,10 @@ async function writeDocuments(
   };
 
   try {
-    await writeKml(job.source, job.info, output, job.maxVolumeBytes);
+    await writeKml(job.source, job.info, output, {
+      isArchive: job.request.format === 'kmz',
+      maxVolumeBytes: job.maxVolumeBytes,
+    });
   } finally {
     closeWriter();
   }
