@@ -18,25 +18,21 @@ export const findFormValuesSchema = z.object({
   method: shape.method,
   habitat: shape.habitat,
   waterBody: shape.waterBody,
-  abundance: z.string(),
+  abundance: z.number().nullable(),
   notes: z.string(),
 });
 
 /** Validates the form's values and converts them to the fields of a find. */
 export const findFormSchema = findFormValuesSchema.extend({
   speciesId: shape.speciesId.min(1),
-  abundance: z.string().trim().regex(/^\d+$/).transform(Number).pipe(shape.abundance),
+  abundance: z.number().nullable().pipe(shape.abundance),
   notes: z.string().transform(sanitizeOptionalText),
 });
 
 export type FindFormValues = z.infer<typeof findFormValuesSchema>;
 
 export function toFindFormValues(find: Pick<Find, keyof FindFormValues>): FindFormValues {
-  return findFormValuesSchema.parse({
-    ...find,
-    abundance: String(find.abundance),
-    notes: find.notes ?? '',
-  });
+  return findFormValuesSchema.parse({ ...find, notes: find.notes ?? '' });
 }
 
 const prefillSchema = z

@@ -107,7 +107,7 @@ describe('discarding', () => {
 describe('after a kill', () => {
   it('restores the draft with its position, invalid input and photos', async () => {
     const findId = await openCompleteDraft(runtime);
-    changeDraft(runtime, findId, { abundance: '', notes: 'Испод пања' });
+    changeDraft(runtime, findId, { abundance: null, notes: 'Испод пања' });
     await pickPhotos(runtime, findId, 2);
     const relaunched = await relaunchRuntime(runtime);
     expect(getDraft(relaunched, findId)).toEqual(getDraft(runtime, findId));

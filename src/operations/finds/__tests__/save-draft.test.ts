@@ -122,7 +122,7 @@ describe('saving an edit', () => {
   it('changes only the edited field and the update time', async () => {
     const find = await insertFind(runtime, { notes: 'Under a log', accuracyM: null });
     await openDraft(runtime, { findId: find.id });
-    changeDraft(runtime, find.id, { abundance: '7' });
+    changeDraft(runtime, find.id, { abundance: 7 });
     await saveDraft(runtime, find.id);
     expect(await readFind(runtime, find.id)).toEqual({
       ...find,
