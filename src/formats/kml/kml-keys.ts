@@ -49,6 +49,11 @@ export const NULL_LIST_ITEM = '-';
 /** The key of a find whose photos are in the same KMZ. Its value is a JSON array of `KmlPhoto`. */
 export const PHOTOS_KML_KEY = 'photos';
 
-export const kmlPhotoSchema = photoSchema.omit({ findId: true, fileUri: true });
+/** A gallery asset id means nothing on another phone. */
+export const kmlPhotoSchema = photoSchema.omit({
+  findId: true,
+  fileUri: true,
+  galleryAssetId: true,
+});
 
 export type KmlPhoto = z.infer<typeof kmlPhotoSchema>;
