@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { THEMES, type Colors, type Theme } from '@/constants/theme';
 
@@ -14,8 +14,8 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (colors: Colors) => Styles,
 ): () => Styles {
   const stylesByScheme = {
-    light: createStyles(THEMES.light.colors),
-    dark: createStyles(THEMES.dark.colors),
+    light: StyleSheet.create(createStyles(THEMES.light.colors)),
+    dark: StyleSheet.create(createStyles(THEMES.dark.colors)),
   };
   return function useStyles() {
     'use no memo';
