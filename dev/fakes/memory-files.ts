@@ -1,7 +1,7 @@
 import { getFileName, getParentUri, type FakeFileService } from './files';
 
 const ROOT_URI = 'file:///';
-const DEFAULT_AVAILABLE_BYTES = 32_000_000_000;
+export const DEFAULT_AVAILABLE_BYTES = 32_000_000_000;
 
 /** The chunks of each file by URI. A directory's URI ends with a slash and has no chunks. */
 export type FileEntries = Map<string, Uint8Array[]>;

@@ -1,0 +1,63 @@
+import { insertPhotos } from '@/database/photos';
+import type { Photo } from '@/domain/photo';
+import { insertFinds } from '@/database/finds';
+import type { Find } from '@/domain/find';
+import { writeRecords } from '@/operations/context';
+import type { AppRuntime } from '@/runtime';
+
+import { parseFixRows, replayFixes } from '../fakes/fix-replay';
+import { standStill, walk, type WalkOptions } from '../fakes/movement';
+import { loadDataset, type DatasetName } from '../sample-data/datasets';
+import { loadSampleData } from '../sample-data/load-sample-data';
+import { insertSurvey, type Survey } from '../sample-data/survey';
+import type { BrowserServices } from './browser-services';
+import type { BrowserStorage } from './browser-storage';
+import { createDeviceController, type DeviceController } from './device-controller';
+import { startSimulator } from './simulator';
+
+/** What the control panel and the browser tests can do to the fake phone. */
+export interface PreviewDriver extends DeviceController {
+  services: BrowserServices;
+  runtime: AppRuntime;
+  walk(distanceM: number, options?: WalkOptions): Promise<void>;
+  standStill(durationS: number): Promise<void>;
+  replayFixes(csvText: string): Promise<void>;
+  loadSampleData(): Promise<void>;
+  loadDataset(name: DatasetName): Promise<void>;
+  /** It writes no photo files, so each photo shows as missing. */
+  insertRecords(records: { surveys?: Survey[]; finds?: Find[]; photos?: Photo[] }): Promise<void>;
+  saveStorage(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    previewDriver?: PreviewDriver;
+  }
+}
+
+export function createPreviewDriver(
+  services: BrowserServices,
+  runtime: AppRuntime,
+  storage: BrowserStorage,
+): PreviewDriver {
+  const controller = createDeviceController(services);
+  const { suspendDuring } = startSimulator(services, controller);
+  return {
+    ...controller,
+    services,
+    runtime,
+    walk: (distanceM, options) => suspendDuring(() => walk(services, distanceM, options)),
+    standStill: (durationS) => suspendDuring(() => standStill(services, durationS)),
+    replayFixes: (csvText) =>
+      suspendDuring(async () => replayFixes(services, parseFixRows(csvText))),
+    loadSampleData: () => loadSampleData(runtime),
+    loadDataset: (name) => loadDataset(runtime, name),
+    insertRecords: ({ surveys = [], finds = [], photos = [] }) =>
+      writeRecords(runtime, async (connection) => {
+        for (const survey of surveys) await insertSurvey(connection, survey);
+        await insertFinds(connection, finds);
+        await insertPhotos(connection, photos);
+      }),
+    saveStorage: storage.save,
+  };
+}
