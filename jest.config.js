@@ -23,16 +23,32 @@ const commonOptions = {
     `/node_modules/(?!(${[...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')}))`,
   ],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dev/dist/'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/fail-on-console.ts'],
 };
 
 function createPhoneProject(platform) {
-  const presetTransform = require(`jest-expo/${platform}/jest-preset`).transform;
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, { caller }] = preset.transform['\\.[jt]sx?$'];
   return {
     ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.mjs$': presetTransform['\\.[jt]sx?$'] },
+    transform: {
+      // React Compiler is on for our own code, so that tests run the components that ship.
+      '^(?!.*node_modules).*\\.tsx?$': [
+        transformer,
+        { caller: { ...caller, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': [transformer, { caller }],
+    },
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/native-layout.ts',
+    ],
+    // React Native's setImmediate is a microtask, so a fake timer must not hold it back.
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
   };
 }
