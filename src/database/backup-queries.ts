@@ -20,6 +20,13 @@ export async function countRecords(connection: SqlConnection): Promise<RecordCou
   return counts as RecordCounts;
 }
 
+export async function countTrackPoints(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.query<{ count: number }>(
+    'SELECT count(*) AS count FROM trackPoints',
+  );
+  return row?.count ?? 0;
+}
+
 /** Returns 0 if there are no track points. */
 export async function getLastTrackPointId(connection: SqlConnection): Promise<number> {
   const [row] = await connection.query<{ id: number | null }>(

@@ -52,7 +52,7 @@ export async function writeDumpEntries(
 ): Promise<{ entries: BackupEntry[]; counts: DumpCounts }> {
   const entries: BackupEntry[] = [];
   const counts: DumpCounts = { transects: 0, trackPoints: 0, finds: 0, photos: 0 };
-  const estimatedBytes = estimateDumpBytes(snapshot.estimatedCounts);
+  const estimatedBytes = estimateDumpBytes(snapshot.counts);
   await visitSnapshotPages(context, snapshot, async (page) => {
     await monitor.reachCheckpoint(estimateDumpBytes(counts) / (estimatedBytes || 1));
     for (const bytes of encodeDumpPage(page)) {

@@ -57,7 +57,7 @@ export async function createBackup(
   const monitor = createTaskMonitor(options);
   const snapshot = await takeSnapshot(context);
   const photoEntries = await listPhotoEntries(context, monitor);
-  const dumpBytes = estimateDumpBytes(snapshot.estimatedCounts);
+  const dumpBytes = estimateDumpBytes(snapshot.counts);
   const archiveBytes = dumpBytes + sumEntryBytes(photoEntries);
   await requireFreeSpace(context, dumpBytes + archiveBytes);
   const dumpCost = dumpBytes * DUMP_COST_FACTOR;

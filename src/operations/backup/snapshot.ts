@@ -1,5 +1,6 @@
 import {
   countRecords,
+  countTrackPoints,
   getLastTrackPointId,
   readRowPage,
   type RowSelection,
@@ -34,8 +35,7 @@ const TRACK_POINT_PAGE_SIZE = 1500;
  */
 export interface Snapshot {
   createdAt: Timestamp;
-  /** `trackPoints` is an upper bound. */
-  estimatedCounts: DumpCounts;
+  counts: DumpCounts;
   recordRevision: number;
   openTransect: Transect | null;
   lastTrackPointId: number;
@@ -43,13 +43,15 @@ export interface Snapshot {
 
 export function takeSnapshot(context: AppContext): Promise<Snapshot> {
   return context.database.read(async (connection) => {
-    const lastTrackPointId = await getLastTrackPointId(connection);
     return {
       createdAt: getLocalTimestamp(context),
-      estimatedCounts: { ...(await countRecords(connection)), trackPoints: lastTrackPointId },
+      counts: {
+        ...(await countRecords(connection)),
+        trackPoints: await countTrackPoints(connection),
+      },
       recordRevision: context.stores.recordRevision$.peek(),
       openTransect: await getOpenTransect(connection),
-      lastTrackPointId,
+      lastTrackPointId: await getLastTrackPointId(connection),
     };
   });
 }

@@ -1,0 +1,20 @@
+import type { RecordCounts } from '@/database/backup-queries';
+import { createTaskMonitor } from '@/domain/task-monitor';
+
+import type { AppContext } from '../context';
+import { estimateDumpBytes, listPhotoEntries, sumEntryBytes } from './backup-contents';
+import { takeSnapshot } from './snapshot';
+
+export interface BackupEstimate {
+  counts: RecordCounts;
+  sizeBytes: number;
+}
+
+export async function estimateBackup(context: AppContext): Promise<BackupEstimate> {
+  const { counts } = await takeSnapshot(context);
+  const photoEntries = await listPhotoEntries(context, createTaskMonitor());
+  return {
+    counts,
+    sizeBytes: estimateDumpBytes(counts) + sumEntryBytes(photoEntries),
+  };
+}
