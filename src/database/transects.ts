@@ -70,3 +70,17 @@ export async function getOpenTransect(connection: SqlConnection): Promise<Transe
 export async function deleteTransectRow(connection: SqlConnection, id: string): Promise<void> {
   await connection.run('DELETE FROM transects WHERE id = ?', [id]);
 }
+
+/** Returns the latest other visit of a transect's route that has a trace. */
+export async function getPreviousVisitId(
+  connection: SqlConnection,
+  transectId: string,
+): Promise<string | null> {
+  const [visit] = await connection.query<{ id: string }>(
+    `SELECT id FROM transects
+     WHERE routeId = (SELECT routeId FROM transects WHERE id = ?1) AND id != ?1 AND distanceM > 0
+     ORDER BY startedAtMs DESC LIMIT 1`,
+    [transectId],
+  );
+  return visit?.id ?? null;
+}
