@@ -62,7 +62,7 @@ export async function listTransectSummaries(
   return summaries;
 }
 
-/** Returns at most `limit` visits of the route of `transect`, nearest to it in time, oldest first. */
+/** Returns the route's `limit` finished visits nearest in time to `transect`, oldest first. */
 export async function listRouteVisits(
   connection: SqlConnection,
   transect: Transect,
@@ -70,7 +70,8 @@ export async function listRouteVisits(
 ): Promise<Transect[]> {
   const rows = await connection.query<TransectRow>(
     `SELECT ${TRANSECT_COLUMNS} FROM transects WHERE id IN (
-       SELECT id FROM transects WHERE routeId = ? ORDER BY id != ?, abs(startedAtMs - ?) LIMIT ?
+       SELECT id FROM transects WHERE routeId = ? AND status = 'finished'
+       ORDER BY id != ?, abs(startedAtMs - ?) LIMIT ?
      ) ORDER BY startedAtMs, id`,
     [transect.routeId, transect.id, toEpochMs(transect.startedAt), limit],
   );
@@ -101,7 +102,7 @@ export async function getRoutePreview(connection: SqlConnection, id: string): Pr
 export interface TransectCounts {
   segmentCount: number;
   photoCount: number;
-  /** The number of transects that share the route, this one included. */
+  /** The number of finished transects on the route. */
   visitCount: number;
 }
 
@@ -113,7 +114,7 @@ export async function getTransectCounts(
     `SELECT
        (SELECT count(DISTINCT segment) FROM trackPoints WHERE transectId = ?) AS segmentCount,
        (SELECT count(*) FROM finds JOIN photos ON findId = finds.id WHERE transectId = ?) AS photoCount,
-       (SELECT count(*) FROM transects WHERE routeId = ?) AS visitCount`,
+       (SELECT count(*) FROM transects WHERE routeId = ? AND status = 'finished') AS visitCount`,
     [id, id, routeId],
   );
   return counts ?? { segmentCount: 0, photoCount: 0, visitCount: 0 };

@@ -39,8 +39,6 @@ export function getVisitCount(
   const match = taxa.find((other) => getTaxonKey(other) === getTaxonKey(taxon));
   if (match) return match.counts[category];
   const isNonDetection =
-    transect.status === 'finished' &&
-    transect.isCompleteList &&
-    !taxa.some((other) => isPossibleMatch(taxon, other));
+    transect.isCompleteList && !taxa.some((other) => isPossibleMatch(taxon, other));
   return isNonDetection ? 0 : null;
 }

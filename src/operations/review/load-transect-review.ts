@@ -21,7 +21,7 @@ const MAX_COMPARED_VISIT_COUNT = 12;
 export interface TransectReview extends Visit, TransectCounts {
   routePreview: Route;
   finds: FindSummary[];
-  /** This visit and those nearest to it in time, oldest first. Empty if the route has no other. */
+  /** The finished visits nearest in time, oldest first. Empty if there is none but this one. */
   visits: Visit[];
 }
 
@@ -35,13 +35,14 @@ export function loadTransectReview(
     if (!transect) return null;
     const finds = await listTransectFindSummaries(connection, transectId);
     const counts = await getTransectCounts(connection, transect);
+    const otherVisitCount = counts.visitCount - (transect.status === 'finished' ? 1 : 0);
     return {
       transect,
       finds,
       ...counts,
       results: summarizeFinds(finds),
       routePreview: await getRoutePreview(connection, transectId),
-      visits: counts.visitCount > 1 ? await loadVisits(connection, transect) : [],
+      visits: otherVisitCount > 0 ? await loadVisits(connection, transect) : [],
     };
   });
 }

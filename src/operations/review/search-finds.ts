@@ -12,6 +12,7 @@ import { splitSearchTerms } from '@/domain/text';
 
 import type { AppContext } from '../context';
 
+export const FIND_PAGE_SIZE = 50;
 export const FIND_FILTERS = ['all', 'amphibian', 'reptile', 'incidental', 'unknown'] as const;
 
 export type FindFilter = (typeof FIND_FILTERS)[number];
@@ -43,8 +44,8 @@ const CRITERIA_BY_FILTER: Record<FindFilter, Partial<FindCriteria>> = {
  */
 export function searchFinds(
   { database }: AppContext,
-  { query, filter }: FindSearch,
   page: PageRequest,
+  { query, filter }: FindSearch,
 ): Promise<FindSearchResult[]> {
   const words = splitSearchTerms(query);
   const criteria: FindCriteria = {

@@ -73,3 +73,13 @@ test('the 12 visits nearest in time are compared, oldest first', async () => {
   const { visits } = await loadTransectReview(runtime, transects[1].id);
   expect(visits.map(({ transect }) => transect)).toEqual(transects.slice(0, 12));
 });
+
+test('a visit that is still open is left out of the comparison', async () => {
+  const [finished, open] = buildYearlyVisits(2);
+  const runtime = await createRuntimeWithRecords({
+    transects: [finished, { ...open, status: 'paused' }],
+  });
+  expect((await loadTransectReview(runtime, open.id)).visits).toMatchObject([
+    { transect: finished },
+  ]);
+});

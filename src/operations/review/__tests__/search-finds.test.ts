@@ -26,7 +26,7 @@ async function createRuntimeWithFinds(finds = Object.values(FINDS)) {
 }
 
 async function searchFindNames(runtime, search) {
-  const results = await searchFinds(runtime, { query: '', filter: 'all', ...search }, FIRST_PAGE);
+  const results = await searchFinds(runtime, FIRST_PAGE, { query: '', filter: 'all', ...search });
   return Object.keys(FINDS).filter((name) => results.some(({ id }) => id === FINDS[name].id));
 }
 
@@ -75,7 +75,7 @@ test('finds are ordered by instant, newest first', async () => {
   const earlier = buildFind({ observedAt: '2026-10-25T02:30:00.000+02:00' });
   const later = buildFind({ observedAt: '2026-10-25T02:10:00.000+01:00' });
   const runtime = await createRuntimeWithFinds([earlier, later]);
-  expect(await searchFinds(runtime, { query: '', filter: 'all' }, FIRST_PAGE)).toMatchObject([
+  expect(await searchFinds(runtime, FIRST_PAGE, { query: '', filter: 'all' })).toMatchObject([
     { id: later.id },
     { id: earlier.id },
   ]);
@@ -84,16 +84,16 @@ test('finds are ordered by instant, newest first', async () => {
 test('pages of finds with equal times neither skip nor repeat a find', async () => {
   const runtime = await createRuntimeWithFinds();
   const search = { query: '', filter: 'all' } as const;
-  const firstPage = await searchFinds(runtime, search, { after: null, limit: 3 });
-  const secondPage = await searchFinds(runtime, search, { after: firstPage[2], limit: 3 });
-  expect([...firstPage, ...secondPage]).toEqual(await searchFinds(runtime, search, FIRST_PAGE));
+  const firstPage = await searchFinds(runtime, { after: null, limit: 3 }, search);
+  const secondPage = await searchFinds(runtime, { after: firstPage[2], limit: 3 }, search);
+  expect([...firstPage, ...secondPage]).toEqual(await searchFinds(runtime, FIRST_PAGE, search));
 });
 
 test('a result has its transect name and first photo', async () => {
   const runtime = await createRuntimeWithFinds([FINDS.toad]);
   const photos = [buildPhoto({ findId: FINDS.toad.id }), buildPhoto({ findId: FINDS.toad.id })];
   await runtime.database.write((connection) => insertPhotos(connection, photos));
-  expect(await searchFinds(runtime, { query: '', filter: 'all' }, FIRST_PAGE)).toMatchObject([
+  expect(await searchFinds(runtime, FIRST_PAGE, { query: '', filter: 'all' })).toMatchObject([
     { transectName: TRANSECT.name, firstPhotoId: photos[0].id },
   ]);
 });
