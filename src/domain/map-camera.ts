@@ -2,7 +2,7 @@
  * Web Mercator, with the zoom levels of Google Maps. Lengths without a unit are in dp. Functions
  * marked 'worklet' also run on the UI thread, and must be declared before their callers.
  */
-import { EARTH_RADIUS_M, toRadians, type Coordinate } from './geodesy';
+import { EARTH_RADIUS_M, type Coordinate } from './geodesy';
 
 export interface Point {
   x: number;
@@ -117,7 +117,9 @@ export function projectToScreen(viewport: Viewport, coordinate: Coordinate): Poi
 }
 
 export function getMetresPerDp({ lat, zoom }: Camera): number {
-  return (2 * Math.PI * EARTH_RADIUS_M * Math.cos(toRadians(lat))) / (TILE_SIZE * 2 ** zoom);
+  'worklet';
+  const parallelLengthM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE);
+  return parallelLengthM / (TILE_SIZE * 2 ** zoom);
 }
 
 /** Returns the closest camera that shows `coordinates` at least `margin` inside the padding. */

@@ -1,4 +1,3 @@
-import type { SpeciesSubgroup } from '@/domain/enums';
 import type { Coordinate } from '@/domain/geodesy';
 import type { Camera, Viewport } from '@/domain/map-camera';
 import type { Route } from '@/domain/route';
@@ -11,7 +10,6 @@ export interface MapMarker extends Coordinate {
   id: string;
   /** The species of that find. */
   speciesId: string;
-  subgroup: SpeciesSubgroup | 'unknown';
   findCount: number;
   /** Null for a single find. */
   clusterId: number | null;

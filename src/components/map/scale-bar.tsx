@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import type { Camera } from '@/domain/map-camera';
+import { getMapScale } from '@/domain/map-scale';
+import { useFormatters } from '@/hooks/use-formatters';
+import { createStylesHook } from '@/hooks/use-theme';
+
+const METRES_PER_KILOMETRE = 1000;
+const LINE_WIDTH = 2;
+
+export function ScaleBar({ camera }: { camera: Camera }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatKilometers, formatMeters } = useFormatters();
+  const { distanceM, length } = getMapScale(camera);
+  const distance =
+    distanceM < METRES_PER_KILOMETRE ? formatMeters(distanceM) : formatKilometers(distanceM, 0);
+  return (
+    <View accessible role="img" aria-label={t('map.scale', { distance })} style={styles.plate}>
+      <Text variant="figureSmall" color="onSurfaceVariant">
+        {distance}
+      </Text>
+      <View style={[styles.bar, { width: length }]} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  // Invisible on the grid's background, and keeps the text legible over a trace or imagery.
+  plate: {
+    alignItems: 'center',
+    padding: SPACING.xs,
+    borderRadius: SPACING.sm,
+    backgroundColor: colors.mapBackground,
+  },
+  bar: {
+    height: SPACING.sm,
+    marginTop: -SPACING.xs,
+    borderWidth: LINE_WIDTH,
+    borderTopWidth: 0,
+    borderColor: colors.onSurfaceVariant,
+  },
+}));
