@@ -4,7 +4,10 @@ export interface FileWriter {
   close(): void;
 }
 
-/** The app's private storage. Directory URIs end with a slash. */
+/**
+ * The app's private storage. A URI is one of its two roots followed by plain, unencoded names.
+ * Directory URIs end with a slash.
+ */
 export interface FileService {
   readonly documentDirectoryUri: string;
   /** The system may empty this directory while the app is not running. */
