@@ -5,6 +5,8 @@ import { ScreenHost } from '@/components/shell/screen-host';
 import { useRecordingLifecycle } from '@/hooks/use-recording-lifecycle';
 import { useTheme } from '@/hooks/use-theme';
 
+export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';
+
 /** Keeps the tabs under a screen that a link or a file opens. */
 export const unstable_settings = { anchor: '(tabs)' };
 

@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enGB } from 'date-fns/locale/en-GB';
 import { sr } from 'date-fns/locale/sr';
 import { srLatn } from 'date-fns/locale/sr-Latn';
@@ -33,7 +32,7 @@ export interface Formatters {
   formatCoordinates(position: { lat: number; lon: number }): string;
   /** "5.8 MB" */
   formatBytes(byteCount: number): string;
-  /** "3 minutes ago" */
+  /** "3 min ago" or "5 days ago" */
   formatAge(ageMs: number): string;
 }
 
@@ -43,16 +42,24 @@ const SERBIAN_PATTERNS = {
   timeSeparator: ' ',
 };
 
+// The age texts are our own because date-fns declines Serbian durations wrongly.
 const DATE_CONVENTIONS = {
-  en: { locale: enGB, date: 'd MMM yyyy', longDate: 'EEEE, d MMMM yyyy', timeSeparator: ', ' },
-  'sr-Cyrl': { locale: sr, ...SERBIAN_PATTERNS },
-  'sr-Latn': { locale: srLatn, ...SERBIAN_PATTERNS },
+  en: {
+    locale: enGB,
+    date: 'd MMM yyyy',
+    longDate: 'EEEE, d MMMM yyyy',
+    timeSeparator: ', ',
+    age: '{duration} ago',
+    days: 'days',
+  },
+  'sr-Cyrl': { locale: sr, ...SERBIAN_PATTERNS, age: 'пре {duration}', days: 'дана' },
+  'sr-Latn': { locale: srLatn, ...SERBIAN_PATTERNS, age: 'pre {duration}', days: 'dana' },
 };
 
 const BYTE_UNITS = [
-  { symbol: 'GB', byteCount: 1e9, fractionDigits: 1 },
-  { symbol: 'MB', byteCount: 1e6, fractionDigits: 1 },
-  { symbol: 'kB', byteCount: 1e3, fractionDigits: 0 },
+  { symbol: 'GB', byteCount: 1e9 },
+  { symbol: 'MB', byteCount: 1e6 },
+  { symbol: 'kB', byteCount: 1e3 },
 ];
 
 /** Joins with a no-break space, so that a line never ends between a figure and its unit. */
@@ -109,7 +116,7 @@ function createNumberFormatter(locale: Locale): Formatters['formatNumber'] {
 }
 
 function createFormatters(appLocale: Locale): Formatters {
-  const { locale, date, longDate, timeSeparator } = DATE_CONVENTIONS[appLocale];
+  const { locale, date, longDate, timeSeparator, age, days } = DATE_CONVENTIONS[appLocale];
   const formatNumber = createNumberFormatter(appLocale);
   const formatDate = (timestamp: Timestamp): string =>
     format(getCalendarDay(timestamp), date, { locale });
@@ -129,14 +136,14 @@ function createFormatters(appLocale: Locale): Formatters {
     formatBytes(byteCount) {
       const unit = BYTE_UNITS.find((candidate) => byteCount >= candidate.byteCount);
       if (!unit) return appendUnit(formatNumber(byteCount), 'B');
-      return appendUnit(formatNumber(byteCount / unit.byteCount, unit.fractionDigits), unit.symbol);
+      const size = Math.round((10 * byteCount) / unit.byteCount) / 10;
+      return appendUnit(formatNumber(size, Number.isInteger(size) ? 0 : 1), unit.symbol);
     },
-    formatAge: (ageMs) =>
-      formatDistanceStrict(0, Math.max(ageMs, MS_PER_SECOND), {
-        locale,
-        addSuffix: true,
-        roundingMethod: 'floor',
-      }),
+    formatAge(ageMs) {
+      const dayCount = Math.floor(ageMs / (24 * MS_PER_HOUR));
+      const duration = dayCount >= 2 ? appendUnit(dayCount, days) : formatDuration(ageMs);
+      return age.replace('{duration}', duration);
+    },
   };
 }
 

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
@@ -30,6 +31,14 @@ export function DataSection(): ReactNode {
           iconColor="yellow"
           hasChevron
           onPress={() => router.navigate('/backup')}
+        />
+        <Row
+          title={t('settings.restore.title')}
+          subtitle={t('settings.restore.subtitle')}
+          icon={ArchiveRestore}
+          iconColor="green"
+          hasChevron
+          onPress={() => router.navigate('/restore')}
         />
         <Row
           title={t('settings.export.title')}

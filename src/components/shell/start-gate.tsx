@@ -31,7 +31,7 @@ export function StartGate({ children }: { children: ReactNode }): ReactNode {
 
   if (!isLoading && start.status === 'ready') return children;
   return (
-    <Screen kind="tab">
+    <Screen kind="bare">
       {start.status === 'failed' ? (
         <ErrorState title={t('common.startFailed')} error={start.error} onRetry={start.retry} />
       ) : (

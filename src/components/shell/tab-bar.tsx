@@ -26,11 +26,13 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  useToastOffset(TAB_HEIGHT + FLOATING_BUTTON_CLEARANCE);
+  const selectedRouteName = state.routes[state.index]?.name;
+  const hasFloatingButton = selectedRouteName !== 'settings';
+  useToastOffset(TAB_HEIGHT + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.md));
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, labelKey, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
+        const isSelected = routeName === selectedRouteName;
         return (
           <Touchable
             key={routeName}

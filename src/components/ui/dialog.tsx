@@ -6,9 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OPACITIES, RADII, SPACING, TRANSITION_DURATION_MS } from '@/constants/theme';
 import { useExitDelay } from '@/hooks/use-exit-delay';
-import { createStylesHook, useTheme } from '@/hooks/use-theme';
+import { createStylesHook } from '@/hooks/use-theme';
 
 import { Overlay } from './overlay';
+import { Scrim } from './scrim';
 
 interface DialogProps {
   isVisible: boolean;
@@ -24,7 +25,6 @@ interface DialogProps {
  * which calls an API that Expo SDK 58 removes.
  */
 export function Dialog({ isVisible, onClose, label, children }: DialogProps): ReactNode {
-  const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -35,9 +35,8 @@ export function Dialog({ isVisible, onClose, label, children }: DialogProps): Re
       <Modal
         isVisible={isVisible}
         coverScreen={false}
-        onBackdropPress={onClose}
         onBackButtonPress={onClose}
-        backdropColor={colors.scrim}
+        customBackdrop={<Scrim onPress={onClose} />}
         backdropOpacity={OPACITIES.scrim}
         animationIn={isMotionReduced ? 'fadeIn' : 'fadeInUp'}
         animationOut={isMotionReduced ? 'fadeOut' : 'fadeOutDown'}

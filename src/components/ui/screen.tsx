@@ -20,8 +20,9 @@ interface ScreenProps {
   /**
    * `page` has a back button and `form` a close button. `tab` has a large title and ends at the tab
    * bar. `hero` floats its back button and actions over content that starts with a `Hero`.
+   * `bare` has no way back, for use outside the navigator.
    */
-  kind?: 'page' | 'form' | 'tab' | 'hero';
+  kind?: 'page' | 'form' | 'tab' | 'hero' | 'bare';
   title?: string;
   subtitle?: string;
   /** Icon buttons at the end of the title bar. */

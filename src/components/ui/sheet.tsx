@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ import { Footer } from './footer';
 import { IconButton } from './icon-button';
 import { KeyboardAvoider } from './keyboard-avoider';
 import { Overlay } from './overlay';
+import { Scrim } from './scrim';
 import { TitleBar } from './title-bar';
 
 interface SheetContentProps {
@@ -68,8 +69,8 @@ function SheetPanel({
   const { dragGesture, panelStyle, scrimStyle } = useSheetMotion(isVisible, onClose);
   return (
     <KeyboardAvoider style={[styles.container, { paddingTop: insets.top + SPACING.md }]}>
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-        <Pressable tabIndex={-1} onPress={onClose} style={styles.fill} />
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <Scrim onPress={onClose} />
       </Animated.View>
       <Animated.View
         role="dialog"
@@ -104,7 +105,6 @@ function SheetPanel({
 const useStyles = createStylesHook((colors) => ({
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   fill: { flex: 1 },
-  scrim: { backgroundColor: colors.scrim },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,
