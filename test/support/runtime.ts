@@ -12,7 +12,7 @@ export type TestRuntime = AppRuntime & { services: TestServices };
 
 /** Returns a phone with a fresh install and every permission granted. */
 export function createTestServices(clock?: FakeClock): Promise<TestServices> {
-  return createNodeServices(createMemoryFileService(), clock);
+  return createNodeServices(createMemoryFileService(), { clock });
 }
 
 /** Launches the app without screens, by default on a fresh install. */
