@@ -2,6 +2,7 @@ export type ImportErrorCode =
   | 'backupArchive'
   | 'encodingMismatch'
   | 'entityDeclaration'
+  | 'incomingFileUnavailable'
   | 'malformedXml'
   | 'nestingTooDeep'
   | 'notKml'

@@ -22,6 +22,7 @@ import {
   collectRecord,
   InvalidValueError,
   parseJson,
+  type ImportedFind,
   type RecordSet,
 } from './records';
 
@@ -63,10 +64,15 @@ export function addHerpFinds(
         addHerpFind(records, placemark, point, record, context),
       );
     }
-    // A photo of the point itself goes with its first find.
-    const firstFind = records.finds[firstFindIndex];
-    firstFind?.photos.push(...createPhotos(firstFind.find, listPhotoPaths(point.photos)));
+    attachPointPhotos(records.finds.slice(firstFindIndex), point);
   });
+}
+
+/** A photo of the point that none of its records lists goes with the first find. */
+function attachPointPhotos(finds: readonly ImportedFind[], point: HerpPoint): void {
+  const attachedPaths = finds.flatMap(({ photos }) => photos.map(({ reference }) => reference));
+  const paths = listPhotoPaths(point.photos).filter((path) => !attachedPaths.includes(path));
+  finds[0]?.photos.push(...createPhotos(finds[0].find, paths));
 }
 
 function addHerpFind(

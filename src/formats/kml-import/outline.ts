@@ -15,18 +15,22 @@ const SKIPPED_FEATURE_NAMES = new Set([
   'tour',
 ]);
 
+/** The indexes of an element's first character and of the one after its last. */
+export interface ElementRange {
+  startIndex: number;
+  endIndex: number;
+}
+
 /** A Document or a Folder. */
 export interface ContainerOutline {
   parent: ContainerOutline | null;
   depth: number;
   /** Its name and time elements. */
-  propertyXml: string;
+  properties: ElementRange[];
 }
 
-export interface PlacemarkOutline {
+export interface PlacemarkOutline extends ElementRange {
   container: ContainerOutline | null;
-  startIndex: number;
-  endIndex: number;
 }
 
 export interface KmlOutline {
@@ -50,7 +54,7 @@ export async function outlineKml(xml: string, monitor: TaskMonitor): Promise<Kml
     if (name === 'placemark' || isProperty) {
       capture = { name, depth, startIndex: xml.lastIndexOf('<', tagEndIndex - 1) };
     } else if (CONTAINER_NAMES.has(name)) {
-      container = { parent: container, depth, propertyXml: '' };
+      container = { parent: container, depth, properties: [] };
     } else if (SKIPPED_FEATURE_NAMES.has(name)) {
       outline.skippedFeatureCount += 1;
     }
@@ -60,7 +64,7 @@ export async function outlineKml(xml: string, monitor: TaskMonitor): Promise<Kml
     if (capture?.depth === depth) {
       const { name, startIndex } = capture;
       if (name === 'placemark') outline.placemarks.push({ container, startIndex, endIndex });
-      else if (container) container.propertyXml += xml.slice(startIndex, endIndex);
+      else container?.properties.push({ startIndex, endIndex });
       capture = null;
     } else if (container?.depth === depth) {
       container = container.parent;

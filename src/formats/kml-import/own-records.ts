@@ -48,7 +48,7 @@ export function addOwnFind(records: RecordSet, placemark: Placemark, values: Own
   const fields = readFieldValues(FIND_KML_FIELDS, values);
   const speciesId = String(fields.speciesId).toLowerCase();
   const isListed = speciesId === UNKNOWN_SPECIES_ID || getSpecies(speciesId) !== undefined;
-  const speciesName = values.get('scientificname') || (values.get('speciesid') ?? '');
+  const speciesName = values.get('speciesid') ?? '';
   const unlistedFields = isListed ? null : getUnlistedSpeciesFields(speciesName, fields.notes);
 
   const find = parseRecord(findSchema, { ...fields, speciesId, ...unlistedFields }, values);

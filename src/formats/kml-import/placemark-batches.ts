@@ -1,4 +1,4 @@
-import type { ContainerOutline, PlacemarkOutline } from './outline';
+import type { ContainerOutline, ElementRange, PlacemarkOutline } from './outline';
 import {
   readContainer,
   readPlacemark,
@@ -24,7 +24,7 @@ export function* parsePlacemarkBatches(
     if (!outline) return ROOT_CONTAINER;
     let container = containers.get(outline);
     if (!container) {
-      const children = parseElements(outline.propertyXml);
+      const children = parseRanges(xml, outline.properties);
       const element = { name: 'folder', attributes: undefined, children, text: '' };
       container = readContainer(element, getContainer(outline.parent));
       containers.set(outline, container);
@@ -33,7 +33,7 @@ export function* parsePlacemarkBatches(
   }
 
   for (const batch of splitIntoBatches(outlines)) {
-    yield parseBatch(xml, batch).map((element, index) => {
+    yield parseRanges(xml, batch).map((element, index) => {
       ordinal += 1;
       return readPlacemark(element, getContainer(batch[index]?.container ?? null), ordinal);
     });
@@ -55,13 +55,13 @@ function* splitIntoBatches(outlines: readonly PlacemarkOutline[]): Generator<Pla
   if (batch.length > 0) yield batch;
 }
 
-function parseBatch(xml: string, batch: readonly PlacemarkOutline[]): XmlElement[] {
+function parseRanges(xml: string, ranges: readonly ElementRange[]): XmlElement[] {
   try {
     return parseElements(
-      batch.map(({ startIndex, endIndex }) => xml.slice(startIndex, endIndex)).join(''),
+      ranges.map(({ startIndex, endIndex }) => xml.slice(startIndex, endIndex)).join(''),
     );
   } catch {
     // XMLParser refuses names such as "__proto__", which the scanner accepts.
-    throw createMalformedError(xml, batch[0]?.startIndex ?? 0);
+    throw createMalformedError(xml, ranges[0]?.startIndex ?? 0);
   }
 }

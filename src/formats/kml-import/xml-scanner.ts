@@ -74,13 +74,13 @@ export async function scanXml(
     if (tokenCount % TOKENS_PER_CHECKPOINT === 0) await monitor.reachCheckpoint(index / xml.length);
   }
 
-  const remainder = xml.slice(index);
+  const faultOffset = xml.slice(index).search(/[<&]/);
+  const faultIndex = faultOffset < 0 ? xml.length : index + faultOffset;
   const isClosed = hasRoot && openTagNames.length === 0;
-  if (!isClosed && !remainder.includes('>')) throw new AppError('import.truncatedXml');
+  // A file that was cut has no markup after the token in which it ends.
+  if (!isClosed && !xml.includes('<', faultIndex + 1)) throw new AppError('import.truncatedXml');
   if (!hasRoot) throw new AppError('import.notKml');
-  const faultOffset = remainder.search(/[<&]/);
-  if (faultOffset >= 0) throw createMalformedError(xml, index + faultOffset);
-  if (!isClosed) throw new AppError('import.truncatedXml');
+  if (faultIndex < xml.length) throw createMalformedError(xml, faultIndex);
 }
 
 function skipSection(xml: string, index: number, sectionEnd: string): number {

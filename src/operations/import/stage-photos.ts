@@ -38,20 +38,15 @@ async function stagePhoto(
   uri: string,
   monitor: TaskMonitor,
 ): Promise<ImageSize> {
-  const bytes = await entry.readBytes(monitor);
-  await writeFile(context, uri, bytes);
+  await writeFile(context, uri, await entry.readBytes(monitor));
   // The app's own photos are already resized, and encoding them again would lose quality.
-  if (size && hasJpegSignature(bytes)) return size;
+  if (size) return size;
 
   const { files } = context.services;
   const { uri: encodedUri, width, height } = await encodePhoto(context, uri);
   await files.deleteFile(uri);
   await files.moveFile(encodedUri, uri);
   return { width, height };
-}
-
-function hasJpegSignature(bytes: Uint8Array): boolean {
-  return bytes[0] === 0xff && bytes[1] === 0xd8;
 }
 
 function isUnreadablePhotoError(error: unknown): boolean {
