@@ -1,4 +1,4 @@
-import { simplifyRoute, type Route } from '@/domain/route';
+import { selectCoordinates, simplifyRoute, type Route } from '@/domain/route';
 import { foldSearchText } from '@/domain/text';
 import { TRANSECT_FIELD_NAMES, type Transect } from '@/domain/transect';
 import type { SqlConnection } from '@/services/database';
@@ -38,7 +38,7 @@ export function updateTransect(
 
 /** Returns the simplified route that is stored with a transect, so that lists read no points. */
 export function createRoutePreview(route: Route): Route {
-  return simplifyRoute(route, MAX_PREVIEW_VERTEX_COUNT);
+  return selectCoordinates(simplifyRoute(route, MAX_PREVIEW_VERTEX_COUNT));
 }
 
 export function updateRoutePreview(

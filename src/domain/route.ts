@@ -44,8 +44,14 @@ export function countVertices(route: readonly (readonly unknown[])[]): number {
   return route.reduce((vertexCount, segment) => vertexCount + segment.length, 0);
 }
 
+/** Returns `route` without its vertices' other fields. */
+export function selectCoordinates(route: Route): Route {
+  return route.map((segment) => segment.map(({ lat, lon }) => ({ lat, lon })));
+}
+
 /** Reduces `route` to at most `maxVertexCount` vertices, for display only. */
 export function simplifyRoute(route: Route, maxVertexCount: number): Route {
+  if (countVertices(route) <= maxVertexCount) return route;
   const longitudeScale = Math.cos(toRadians(route[0]?.[0]?.lat ?? 0));
   // A segment never simplifies below two vertices, which bounds the number of segments.
   let segments = selectLargestSegments(route, Math.floor(maxVertexCount / 2)).map((segment) =>
@@ -64,7 +70,7 @@ export function simplifyRoute(route: Route, maxVertexCount: number): Route {
     // simplify-js returns a subset of its input points, which its types do not say.
     segments = segments.map((segment) => simplify(segment, toleranceM) as typeof segment);
   }
-  return segments.map((segment) => segment.map(({ lat, lon }) => ({ lat, lon })));
+  return selectCoordinates(segments);
 }
 
 function selectLargestSegments(route: Route, maxSegmentCount: number): Route {

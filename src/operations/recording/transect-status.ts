@@ -12,6 +12,7 @@ import {
   EMPTY_CONDITIONS,
   getActiveDurationMs,
   transectSchema,
+  type Conditions,
   type Transect,
 } from '@/domain/transect';
 import type { SqlConnection } from '@/services/database';
@@ -25,7 +26,7 @@ import { loadRecordingState } from './recording-state';
 
 /** A repeat visit passes the `routeId` of the earlier visit. */
 type NewTransect = Pick<Transect, 'name' | 'observer' | 'notes'> &
-  Partial<Pick<Transect, 'routeId' | 'protocol'>>;
+  Partial<Conditions & Pick<Transect, 'routeId'>>;
 
 /** Creates an active transect and starts recording. Returns its id. */
 export async function startTransect(context: AppContext, fields: NewTransect): Promise<string> {
@@ -37,7 +38,6 @@ export async function startTransect(context: AppContext, fields: NewTransect): P
     ...fields,
     id,
     routeId: fields.routeId ?? id,
-    protocol: fields.protocol ?? null,
     status: 'active',
     source: 'local',
     startedAt: now,

@@ -1,6 +1,7 @@
 import { countVertices } from '@/domain/route';
 
 import { createFakeRuntime } from '../../../../dev/fakes/services';
+import { FILL_DISK_SQL, FREE_DISK_SQL } from '../../../../test/support/full-disk';
 import {
   createRecordingRuntime,
   readPoints,
@@ -9,9 +10,6 @@ import {
 import { createTestRuntime, standStill, walk } from '../../../../test/support/runtime';
 import { enterBackground, enterForeground } from '../sync-recording';
 import { endTransect } from '../transect-status';
-
-const FULL_DISK_TRIGGER = `CREATE TRIGGER fullDisk BEFORE INSERT ON trackPoints
-  BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`;
 
 it('stores a walk with its length', async () => {
   const { runtime, services, transectId } = await createRecordingRuntime();
@@ -126,7 +124,7 @@ describe('without screens', () => {
 describe('on a full disk', () => {
   async function walkOnFullDisk() {
     const recording = await createRecordingRuntime();
-    recording.services.sqlite.exec(FULL_DISK_TRIGGER);
+    recording.services.sqlite.exec(FILL_DISK_SQL);
     await walk(recording.services, 100);
     return recording;
   }
@@ -138,7 +136,7 @@ describe('on a full disk', () => {
 
   it('writes the kept fixes with the next batch that succeeds', async () => {
     const { runtime, services, store, transectId } = await walkOnFullDisk();
-    services.sqlite.exec('DROP TRIGGER fullDisk');
+    services.sqlite.exec(FREE_DISK_SQL);
     await standStill(services, 1);
     expect((await readTransect(runtime, transectId)).distanceM).toBeCloseTo(100, -1);
     expect(store.writeErrorCode$.peek()).toBeNull();
@@ -146,7 +144,7 @@ describe('on a full disk', () => {
 
   it('writes the kept fixes before the transect ends', async () => {
     const { runtime, services, transectId } = await walkOnFullDisk();
-    services.sqlite.exec('DROP TRIGGER fullDisk');
+    services.sqlite.exec(FREE_DISK_SQL);
     await endTransect(runtime);
     expect((await readTransect(runtime, transectId)).distanceM).toBeCloseTo(100, -1);
   });

@@ -1,0 +1,91 @@
+import { router, type Href } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ScientificName } from '@/components/species/scientific-name';
+import { SpeciesIcon } from '@/components/species/species-icon';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { IconButton } from '@/components/ui/icon-button';
+import { StatBox } from '@/components/ui/stat-box';
+import { Text } from '@/components/ui/text';
+import { TwoColumnGrid } from '@/components/ui/two-column-grid';
+import { SIZES, SPACING } from '@/constants/theme';
+import type { Find } from '@/domain/find';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useLocalName } from '@/hooks/use-local-name';
+
+interface FindSummaryProps {
+  find: Find;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function FindSummary({ find, isVisible, onClose }: FindSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime, formatNumber } = useFormatters();
+  const name = useLocalName()(find.speciesId);
+  const details = [
+    t(`fields.dataType.${find.dataType}`),
+    find.stage !== 'unknown' && t(`fields.stage.${find.stage}`),
+    find.sex !== 'unknown' && t(`fields.sex.${find.sex}`),
+    find.habitat !== 'other' && t(`fields.habitat.${find.habitat}`),
+    find.waterBody !== 'none' && t(`fields.waterBody.${find.waterBody}`),
+  ].filter((detail) => detail !== false);
+
+  function openScreen(href: Href): void {
+    onClose();
+    router.navigate(href);
+  }
+
+  return (
+    <Dialog isVisible={isVisible} label={name} onClose={onClose}>
+      <View style={styles.header}>
+        <SpeciesIcon speciesId={find.speciesId} size={SIZES.touchTarget} />
+        <View style={styles.names}>
+          <Text role="heading" variant="heading">
+            {name}
+          </Text>
+          <ScientificName taxon={find} variant="subhead" />
+        </View>
+        <IconButton icon={X} label={t('common.actions.close')} onPress={onClose} />
+      </View>
+      <TwoColumnGrid>
+        <StatBox label={t('fields.label.abundance')} value={formatNumber(find.abundance)} />
+        <StatBox label={t('recording.time')} value={formatTime(find.observedAt)} />
+      </TwoColumnGrid>
+      <View style={styles.wrappingRow}>
+        {details.map((detail) => (
+          <Badge key={detail} label={detail} />
+        ))}
+      </View>
+      {find.notes !== null && (
+        <Text variant="subhead" numberOfLines={3}>
+          {find.notes}
+        </Text>
+      )}
+      <TwoColumnGrid>
+        <Button
+          variant="secondary"
+          label={t('recording.findDetails')}
+          onPress={() => openScreen(`/find/${find.id}`)}
+        />
+        <Button
+          icon={Pencil}
+          label={t('common.actions.edit')}
+          onPress={() => openScreen(`/find/${find.id}/edit`)}
+        />
+      </TwoColumnGrid>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  names: { flex: 1 },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});
