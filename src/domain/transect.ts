@@ -69,3 +69,13 @@ export function getActiveDurationMs(
   if (activeDurationMs === null || resumedAt === null) return activeDurationMs;
   return activeDurationMs + Math.max(0, nowMs - toEpochMs(resumedAt));
 }
+
+/** Returns the time between start and end that was not recorded, or null if either is unknown. */
+export function getPausedDurationMs({
+  startedAt,
+  endedAt,
+  activeDurationMs,
+}: Transect): number | null {
+  if (endedAt === null || activeDurationMs === null) return null;
+  return Math.max(0, toEpochMs(endedAt) - toEpochMs(startedAt) - activeDurationMs);
+}

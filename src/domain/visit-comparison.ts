@@ -1,5 +1,11 @@
 import { createGenusEntry, getSpecies } from './species';
-import { getTaxonKey, type CountCategory, type SurveyResults } from './statistics';
+import {
+  calculateRatePerKm,
+  calculateRatePerPersonHour,
+  getTaxonKey,
+  type CountCategory,
+  type SurveyResults,
+} from './statistics';
 import { UNKNOWN_SPECIES_ID, type Taxon } from './taxon';
 import type { Transect } from './transect';
 
@@ -41,4 +47,17 @@ export function getVisitCount(
   const isNonDetection =
     transect.isCompleteList && !taxa.some((other) => isPossibleMatch(taxon, other));
   return isNonDetection ? 0 : null;
+}
+
+/** Returns each visit's rate per km, or per person-hour if no visit is long enough for one. */
+export function listVisitRates(
+  visits: readonly Visit[],
+  category: CountCategory,
+): { unit: 'perKm' | 'perPersonHour'; rates: (number | null)[] } {
+  const listRates = (calculateRate: typeof calculateRatePerKm): (number | null)[] =>
+    visits.map(({ transect, results }) => calculateRate(results.counts[category], transect).value);
+  const ratesPerKm = listRates(calculateRatePerKm);
+  return ratesPerKm.some((rate) => rate !== null)
+    ? { unit: 'perKm', rates: ratesPerKm }
+    : { unit: 'perPersonHour', rates: listRates(calculateRatePerPersonHour) };
 }

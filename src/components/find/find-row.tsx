@@ -16,19 +16,20 @@ import { useLocalName } from '@/hooks/use-local-name';
 import { PhotoImage } from './photo-image';
 
 interface FindRowProps {
-  find: FindSummary;
+  find: Omit<FindSummary, 'firstPhotoId'> & { firstPhotoId?: string | null };
   /** Where the find was made, in a list that spans transects. */
   origin?: string;
+  /** By default, the row opens Find detail. */
+  onPress?: () => void;
 }
 
-/** A find in a list. It opens Find detail. */
-export function FindRow({ find, origin }: FindRowProps): ReactNode {
+export function FindRow({ find, origin, onPress }: FindRowProps): ReactNode {
   const getLocalName = useLocalName();
   const { formatTime, formatNumber } = useFormatters();
   return (
     <Row
       title={getLocalName(find.speciesId)}
-      onPress={() => router.navigate(`/find/${find.id}`)}
+      onPress={onPress ?? (() => router.navigate(`/find/${find.id}`))}
       leading={<FindThumbnail find={find} />}
       subtitle={
         <>
@@ -47,7 +48,7 @@ export function FindRow({ find, origin }: FindRowProps): ReactNode {
 }
 
 function FindThumbnail({ find: { firstPhotoId, speciesId } }: FindRowProps): ReactNode {
-  if (firstPhotoId === null) return <SpeciesIcon speciesId={speciesId} size={SIZES.touchTarget} />;
+  if (!firstPhotoId) return <SpeciesIcon speciesId={speciesId} size={SIZES.touchTarget} />;
   return <PhotoImage photoId={firstPhotoId} style={styles.thumbnail} />;
 }
 

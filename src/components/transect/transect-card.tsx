@@ -16,6 +16,7 @@ import { createStylesHook, useTheme } from '@/hooks/use-theme';
 
 import { RoutePicture } from './route-picture';
 import { PICTURE_HEIGHT } from './route-picture-layout';
+import { getStatusLabelKey } from './status-label';
 
 export function TransectCard({ summary }: { summary: TransectSummary }): ReactNode {
   const { t } = useTranslation();
@@ -27,24 +28,25 @@ export function TransectCard({ summary }: { summary: TransectSummary }): ReactNo
   const route = live?.route ?? summary.routePreview;
 
   const isOpen = status !== 'finished';
-  const date = formatDate(startedAt);
-  const statusLabel =
-    source === 'imported' ? t('fields.source.imported') : t(`fields.status.${status}`);
   const length = formatKilometers(distanceM, distanceM < 1000 ? 2 : 1);
   const findCount = t('common.counts.finds', { count: summary.findCount });
 
   return (
-    <Touchable
-      aria-label={[name, date, statusLabel, length, findCount].join(', ')}
-      onPress={() => router.navigate(`/transect/${id}`)}
-      style={styles.card}
-    >
+    <Touchable onPress={() => router.navigate(`/transect/${id}`)} style={styles.card}>
       <LinearGradient
         colors={[colors.pictureStart, colors.pictureEnd]}
         start={{ x: 0.3, y: 0 }}
         end={{ x: 0.7, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
+      <View style={styles.texts}>
+        <Text variant="heading" color="onPicture" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="figureSmall" color="onPictureVariant">
+          {`${length} · ${findCount}`}
+        </Text>
+      </View>
       {route.length > 0 || summary.findCount > 0 ? (
         <RoutePicture route={route} speciesPositions={summary.speciesPositions} />
       ) : (
@@ -57,21 +59,13 @@ export function TransectCard({ summary }: { summary: TransectSummary }): ReactNo
       )}
       <View style={styles.topRow}>
         <Text variant="captionStrong" color="onPicture" style={styles.date}>
-          {date}
+          {formatDate(startedAt)}
         </Text>
         <View style={[styles.badge, isOpen && styles.openBadge]}>
           <Text variant="captionStrong" color={isOpen ? 'onAccent' : 'onPicture'}>
-            {statusLabel}
+            {t(getStatusLabelKey({ status, source }))}
           </Text>
         </View>
-      </View>
-      <View style={styles.texts}>
-        <Text variant="heading" color="onPicture" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="figureSmall" color="onPictureVariant">
-          {`${length} · ${findCount}`}
-        </Text>
       </View>
     </Touchable>
   );
@@ -79,6 +73,8 @@ export function TransectCard({ summary }: { summary: TransectSummary }): ReactNo
 
 const useStyles = createStylesHook((colors) => ({
   card: {
+    // The name is drawn at the bottom, but a screen reader reads it first.
+    flexDirection: 'column-reverse',
     marginBottom: SPACING.md,
     borderRadius: RADII.card,
     overflow: 'hidden',

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { TransectDetail } from '@/components/transect/transect-detail';
+import { TransectFallback } from '@/components/transect/transect-fallback';
+import { useTransectDeletion } from '@/hooks/use-transect-deletion';
+import { useTransectReview } from '@/hooks/use-transect-review';
+
+export default function TransectRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useTransectReview(id);
+  const { requestDeletion, isConfirmed } = useTransectDeletion();
+  const review = query.data;
+  if (!review) return isConfirmed ? null : <TransectFallback query={query} />;
+  return <TransectDetail review={review} onDelete={() => requestDeletion(review)} />;
+}
