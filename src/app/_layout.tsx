@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ScreenHost } from '@/components/shell/screen-host';
+import { useDraftReopening } from '@/hooks/use-draft-reopening';
 import { useRecordingLifecycle } from '@/hooks/use-recording-lifecycle';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -20,6 +21,7 @@ const SHEET_OPTIONS = {
 
 export default function RootLayout(): ReactNode {
   useRecordingLifecycle();
+  useDraftReopening();
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (

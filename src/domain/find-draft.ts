@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { findSchema } from './find';
 import { findFormValuesSchema } from './find-form';
+import { isAccurateForFind } from './fix';
 import { photoSchema, type Photo } from './photo';
 
 const { shape } = findSchema;
@@ -44,4 +45,9 @@ export function listUnsavedPhotos(draft: FindDraft, savedPhotos: readonly Photo[
 export function listDraftPhotos(draft: FindDraft, savedPhotos: readonly Photo[]): Photo[] {
   const keptPhotos = savedPhotos.filter(({ id }) => !draft.removedPhotoIds.includes(id));
   return [...keptPhotos, ...listUnsavedPhotos(draft, savedPhotos)];
+}
+
+/** A last-known fix counts as inaccurate whatever its own accuracy, since the user has moved. */
+export function hasLowAccuracy({ lastKnownAgeMs, accuracyM }: DraftPosition): boolean {
+  return lastKnownAgeMs !== null || (accuracyM !== null && !isAccurateForFind(accuracyM));
 }

@@ -31,6 +31,8 @@ export const findFormSchema = findFormValuesSchema.extend({
 
 export type FindFormValues = z.infer<typeof findFormValuesSchema>;
 
+export const FORM_FIELD_NAMES = findFormValuesSchema.keyof().options;
+
 export function toFindFormValues(find: Pick<Find, keyof FindFormValues>): FindFormValues {
   return findFormValuesSchema.parse({ ...find, notes: find.notes ?? '' });
 }

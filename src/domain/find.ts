@@ -39,6 +39,10 @@ export type Find = z.infer<typeof findSchema>;
 
 export const FIND_FIELD_NAMES = findSchema.keyof().options;
 
+export type FindEnumName = keyof typeof FIND_ENUMS;
+
+export const FIND_ENUM_NAMES = Object.keys(FIND_ENUMS) as FindEnumName[];
+
 export const FIND_DEFAULTS = {
   identification: 'certain',
   stage: 'unknown',

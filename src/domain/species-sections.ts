@@ -8,10 +8,10 @@ const GENUS_QUERY_PATTERN = /\s(sp|сп)\.?\s*$/i;
 
 export interface SpeciesSection {
   key: 'recent' | 'results' | SpeciesSubgroup;
-  entries: readonly Species[];
+  data: readonly Species[];
 }
 
-interface SpeciesFilter {
+export interface SpeciesFilter {
   query: string;
   /** Null for both groups. */
   group: SpeciesGroup | null;
@@ -28,15 +28,15 @@ export function listSpeciesSections(
   const isInGroup = (species: Species): boolean => group === null || species.group === group;
   const recentEntries = recentSpeciesIds.flatMap((speciesId) => getSpecies(speciesId) ?? []);
   const sections: SpeciesSection[] = query.trim()
-    ? [{ key: 'results', entries: listMatches(query).filter(isInGroup) }]
+    ? [{ key: 'results', data: listMatches(query).filter(isInGroup) }]
     : [
-        { key: 'recent', entries: recentEntries.filter(isInGroup).slice(0, MAX_RECENT_COUNT) },
+        { key: 'recent', data: recentEntries.filter(isInGroup).slice(0, MAX_RECENT_COUNT) },
         ...SPECIES_SUBGROUPS.map((key) => ({
           key,
-          entries: SPECIES_CATALOG.filter(isInGroup).filter(({ subgroup }) => subgroup === key),
+          data: SPECIES_CATALOG.filter(isInGroup).filter(({ subgroup }) => subgroup === key),
         })),
       ];
-  return sections.filter(({ entries }) => entries.length > 0);
+  return sections.filter(({ data }) => data.length > 0);
 }
 
 /** A genus with one species in the catalog is offered only for a query such as "Bufo sp". */

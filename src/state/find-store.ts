@@ -5,7 +5,7 @@ import { createTaskQueue, type EnqueueTask } from '@/domain/task-queue';
 
 import { defineStoredValue } from './stored-value';
 
-/** The record of the draft, which outlives the process. */
+/** A copy of the draft that outlives the process. */
 export const storedFindDraft = defineStoredValue('findDraft', findDraftSchema);
 
 /** Why a photo was not added, or not copied to the gallery. */
@@ -31,7 +31,6 @@ export interface PhotoBatch {
 }
 
 export interface FindStore {
-  /** A copy of `storedFindDraft` for the screens. */
   draft$: Observable<FindDraft | null>;
   photoBatch$: Observable<PhotoBatch | null>;
   /** Serializes adding photos, saving and deleting files, so that none sees another half done. */

@@ -46,14 +46,19 @@ export function PhotoImage({ photoId, variant = 'thumbnail', style }: PhotoImage
         // A disk cache would keep a copy of a deleted photo.
         cachePolicy="memory"
         onError={() => setMissingPhotoId(photoId)}
-        style={[StyleSheet.absoluteFill, styles.image]}
+        style={StyleSheet.absoluteFill}
       />
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  frame: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, overflow: 'hidden' },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   filled: { backgroundColor: colors.surfaceVariant },
-  image: { pointerEvents: 'none' },
 }));

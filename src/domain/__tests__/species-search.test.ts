@@ -48,9 +48,10 @@ describe('searchSpecies', () => {
 describe('listSpeciesSections', () => {
   const listIds = (filter, recentIds = []) =>
     Object.fromEntries(
-      listSpeciesSections({ query: '', group: null, ...filter }, recentIds).map(
-        ({ key, entries }) => [key, entries.map(({ id }) => id)],
-      ),
+      listSpeciesSections({ query: '', group: null, ...filter }, recentIds).map(({ key, data }) => [
+        key,
+        data.map(({ id }) => id),
+      ]),
     );
 
   it('lists each of the 50 species once', () => {

@@ -1,7 +1,12 @@
 import { getFind, getLastTransectFind } from '@/database/finds';
 import { AppError } from '@/domain/app-error';
 import type { FindDraft } from '@/domain/find-draft';
-import { createFindFormValues, toFindFormValues, type FindFormValues } from '@/domain/find-form';
+import {
+  FORM_FIELD_NAMES,
+  createFindFormValues,
+  toFindFormValues,
+  type FindFormValues,
+} from '@/domain/find-form';
 import { getFixPosition } from '@/domain/find-position';
 import { getPhotoPath } from '@/domain/photo';
 import type { SqlConnection } from '@/services/database';
@@ -18,6 +23,11 @@ interface NewDraftRequest {
 /** A find to edit or continue, or a new one. */
 export type DraftRequest = { findId: string } | NewDraftRequest;
 
+export interface OpenedDraft {
+  draft: FindDraft;
+  isRequested: boolean;
+}
+
 const UNCHANGED_FIELDS = { isChanged: false, addedPhotos: [], removedPhotoIds: [] };
 
 /** Returns the draft if it belongs to `findId`. */
@@ -28,8 +38,13 @@ export function getDraft({ stores }: AppContext, findId: string): FindDraft | nu
 
 export function setDraft({ stores, services }: AppContext, draft: FindDraft | null): void {
   stores.find.draft$.set(draft);
-  if (draft) storedFindDraft.write(services.keyValueStore, draft);
-  else storedFindDraft.remove(services.keyValueStore);
+  try {
+    if (draft) storedFindDraft.write(services.keyValueStore, draft);
+    else storedFindDraft.remove(services.keyValueStore);
+  } catch {
+    // On a full disk the form goes on from memory. The next change writes the whole draft again,
+    // and saving reports the failure if it lasts.
+  }
 }
 
 /** Applies the changes to the draft of `findId`. Does nothing once that draft is closed. */
@@ -43,17 +58,18 @@ export function updateDraft(
 }
 
 export function setDraftValues(context: AppContext, findId: string, values: FindFormValues): void {
-  updateDraft(context, findId, () => ({ values: { ...values }, isChanged: true }));
+  updateDraft(context, findId, (draft) => ({
+    values: { ...values },
+    isChanged:
+      draft.isChanged || FORM_FIELD_NAMES.some((name) => values[name] !== draft.values[name]),
+  }));
 }
 
 /**
  * Opens the draft that `request` names. A changed draft of another find is never replaced: it is
  * returned with `isRequested` false, and the user decides whether to continue or discard it.
  */
-export function openDraft(
-  context: AppContext,
-  request: DraftRequest,
-): Promise<{ draft: FindDraft; isRequested: boolean }> {
+export function openDraft(context: AppContext, request: DraftRequest): Promise<OpenedDraft> {
   const { draft$ } = context.stores.find;
   const requestedDraft = 'findId' in request ? getDraft(context, request.findId) : null;
   if (requestedDraft) return Promise.resolve({ draft: requestedDraft, isRequested: true });

@@ -15,12 +15,13 @@ import { getDraft, setDraft } from './draft';
 
 /**
  * Writes the draft of `findId` and its photos in one transaction, after any photo that is still
- * being processed, and closes it. A second call does nothing. After a failure the draft is intact.
+ * being processed, and closes it. After a failure the draft is intact. Returns false, having done
+ * nothing, if the draft is already closed.
  */
-export function saveDraft(context: AppContext, findId: string): Promise<void> {
+export function saveDraft(context: AppContext, findId: string): Promise<boolean> {
   return context.stores.find.enqueueTask(async () => {
     const draft = getDraft(context, findId);
-    if (!draft) return;
+    if (!draft) return false;
     await writeRecords(context, async (connection) => {
       await writeFind(connection, draft, getLocalTimestamp(context));
       await writePhotos(connection, draft);
@@ -28,6 +29,7 @@ export function saveDraft(context: AppContext, findId: string): Promise<void> {
     if (getDraft(context, findId)) setDraft(context, null);
     context.services.haptics.play('success');
     await deletePhotoFiles(context, draft.removedPhotoIds);
+    return true;
   });
 }
 

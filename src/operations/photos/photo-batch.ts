@@ -25,3 +25,7 @@ export function dismissPhotoIssue(context: AppContext, issue: PhotoIssue): void 
   const issues = context.stores.find.photoBatch$.peek()?.issues ?? [];
   updatePhotoBatch(context, { issues: issues.filter((other) => other !== issue) });
 }
+
+export function clearFinishedPhotoBatch({ stores }: AppContext): void {
+  stores.find.photoBatch$.set((batch) => (batch?.isRunning ? batch : null));
+}

@@ -58,7 +58,9 @@ export function deleteUnreferencedPhotoFiles(
 ): Promise<void> {
   const { services, database, stores } = context;
   return stores.find.enqueueTask(async () => {
-    const draftPhotos = storedFindDraft.read(services.keyValueStore)?.addedPhotos ?? [];
+    // The two differ after a failed write of the stored draft.
+    const drafts = [stores.find.draft$.peek(), storedFindDraft.read(services.keyValueStore)];
+    const draftPhotos = drafts.flatMap((draft) => draft?.addedPhotos ?? []);
     const draftPaths = new Set(draftPhotos.map(({ fileUri }) => fileUri));
     const pathsWithoutRow = await database.read((connection) =>
       listUnreferencedPhotoPaths(connection, paths),

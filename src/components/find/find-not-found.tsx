@@ -1,0 +1,20 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+
+export function FindNotFound(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState
+        icon={SearchX}
+        iconColor="grey"
+        title={t('find.detail.notFoundTitle')}
+        message={t('find.detail.notFound')}
+      />
+    </Screen>
+  );
+}
