@@ -105,3 +105,18 @@ export function listTrackPointsAfter(
     [transectId, after?.id ?? Number.MIN_SAFE_INTEGER, limit],
   );
 }
+
+export interface TransectChoice extends Pick<Transect, 'id' | 'name' | 'startedAt'> {
+  findCount: number;
+  /** The folded name and the date. */
+  searchText: string;
+}
+
+/** Returns every transect, newest first. */
+export function listTransectChoices(connection: SqlConnection): Promise<TransectChoice[]> {
+  return connection.query(
+    `SELECT id, name, startedAt, searchText || ' ' || substr(startedAt, 1, 10) AS searchText,
+       (SELECT count(*) FROM finds WHERE transectId = transects.id) AS findCount
+     FROM transects ORDER BY startedAtMs DESC, id DESC`,
+  );
+}

@@ -15,8 +15,8 @@ export interface ExportOptions {
 export type ExportOptionName = keyof ExportOptions;
 
 /** The options that each format has, with their defaults. */
-export const DEFAULT_OPTIONS_BY_FORMAT: Record<ExportFormat, Partial<ExportOptions>> = {
-  csv: { useSemicolons: false, hideExactLocations: false },
+const DEFAULT_OPTIONS_BY_FORMAT: Record<ExportFormat, Partial<ExportOptions>> = {
+  csv: { hideExactLocations: false, useSemicolons: false },
   kml: {},
   kmz: { includePhotos: true },
   gpx: {},
@@ -27,6 +27,10 @@ export const DEFAULT_OPTIONS_BY_FORMAT: Record<ExportFormat, Partial<ExportOptio
 export interface ExportRequest extends Partial<ExportOptions> {
   scope: ExportScope;
   format: ExportFormat;
+}
+
+export function listOptionNames(format: ExportFormat): ExportOptionName[] {
+  return Object.keys(DEFAULT_OPTIONS_BY_FORMAT[format]) as ExportOptionName[];
 }
 
 export function isOptionEnabled(request: ExportRequest, name: ExportOptionName): boolean {

@@ -13,13 +13,14 @@ export interface GridReference {
   mgrsSquare?: string | null;
 }
 
-export interface FindPage {
+interface FindPage {
   finds: readonly (Find & GridReference)[];
   photosByFindId: ReadonlyMap<string, readonly Photo[]>;
 }
 
 /** The records of one export, read page by page so that memory use does not grow with them. */
 export interface ExportSource {
+  /** Oldest first. */
   transects: readonly Transect[];
   hasIncidentalFinds: boolean;
   /** True if exact locations are hidden. See `generalizeSource`. */
@@ -40,6 +41,11 @@ export interface DocumentInfo {
 /** Returns each argument of `readFindPages` that can have finds. */
 export function listFindGroups(source: ExportSource): readonly (Transect | null)[] {
   return source.hasIncidentalFinds ? [...source.transects, null] : source.transects;
+}
+
+/** Returns the oldest of `transects` on each route, by route id. */
+export function getFirstVisits(transects: readonly Transect[]): Map<string, Transect> {
+  return new Map([...transects].reverse().map((transect) => [transect.routeId, transect]));
 }
 
 const textEncoder = new TextEncoder();

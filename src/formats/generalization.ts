@@ -6,8 +6,9 @@ import { measureDistanceM, type Coordinate } from '@/domain/geodesy';
 import { getMgrsSquare, getMgrsSquareCentre } from '@/domain/mgrs';
 import { getDatePart } from '@/domain/timestamp';
 import type { TrackPoint } from '@/domain/track-point';
+import type { Transect } from '@/domain/transect';
 
-import type { ExportSource, FindPage, GridReference } from './export-source';
+import { getFirstVisits, type ExportSource, type GridReference } from './export-source';
 
 /** Half the diagonal of a 10 km square is 7,071 m in the grid, and slightly more on the ground. */
 const SQUARE_RADIUS_M = 7075;
@@ -39,28 +40,23 @@ function generalizePosition(position: Position): GeneralizedPosition {
 }
 
 /**
- * A find from a foreign file has a version 5 id, a hash of its position that a search of the square
+ * An id that is not random (version 4) is an import's hash of a position or a name, which a search
  * would invert. It is hashed again with `createdAt`, which no generalized export holds.
  */
-function getPublicFindId({ id, createdAt }: Find): string {
-  return id[UUID_VERSION_INDEX] === '5' ? deriveUuid(id + createdAt, NIL_UUID) : id;
+function getPublicId(id: string, { createdAt }: Find | Transect): string {
+  return id[UUID_VERSION_INDEX] === '4' ? id : deriveUuid(id + createdAt, NIL_UUID);
 }
 
-function generalizeFind(find: Find): Find & GridReference {
+function generalizeFind(find: Find, transectId: string | null): Find & GridReference {
   return {
     ...find,
     ...generalizePosition(find),
-    id: getPublicFindId(find),
+    id: getPublicId(find.id, find),
+    transectId,
     // Finds made minutes apart in neighbouring squares would lie on the border between them.
     observedAt: getDatePart(find.observedAt),
     notes: null,
   };
-}
-
-async function* generalizeFindPages(pages: AsyncIterable<FindPage>): AsyncIterable<FindPage> {
-  for await (const { finds } of pages) {
-    yield { finds: finds.map(generalizeFind), photosByFindId: new Map() };
-  }
 }
 
 /** Replaces a track by the centres of squares whose uncertainty circles cover all of its points. */
@@ -80,11 +76,26 @@ async function* generalizeTrackPages(
 }
 
 export function generalizeSource(source: ExportSource): ExportSource {
+  const firstVisits = getFirstVisits(source.transects);
+  const originals = new Map<Transect, Transect>();
+  for (const transect of source.transects) {
+    const id = getPublicId(transect.id, transect);
+    const routeId = getPublicId(transect.routeId, firstVisits.get(transect.routeId) ?? transect);
+    originals.set({ ...transect, id, routeId, name: '', notes: null }, transect);
+  }
+  const getOriginal = (transect: Transect): Transect => originals.get(transect) ?? transect;
+
   return {
-    transects: source.transects.map((transect) => ({ ...transect, name: '', notes: null })),
+    transects: [...originals.keys()],
     hasIncidentalFinds: source.hasIncidentalFinds,
     isGeneralized: true,
-    readTrackPages: (transect) => generalizeTrackPages(source.readTrackPages(transect)),
-    readFindPages: (transect) => generalizeFindPages(source.readFindPages(transect)),
+    readTrackPages: (transect) =>
+      generalizeTrackPages(source.readTrackPages(getOriginal(transect))),
+    async *readFindPages(transect) {
+      for await (const { finds } of source.readFindPages(transect && getOriginal(transect))) {
+        const generalizedFinds = finds.map((find) => generalizeFind(find, transect?.id ?? null));
+        yield { finds: generalizedFinds, photosByFindId: new Map() };
+      }
+    },
   };
 }

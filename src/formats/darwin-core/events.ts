@@ -2,7 +2,7 @@ import type { Find } from '@/domain/find';
 import { MS_PER_HOUR, MS_PER_MINUTE, toEpochMs } from '@/domain/timestamp';
 import { conditionsSchema, getActiveDurationMs, type Transect } from '@/domain/transect';
 
-import type { GridReference } from '../export-source';
+import { getFirstVisits, type GridReference } from '../export-source';
 import type { DarwinCoreRow, DarwinCoreTable } from './darwin-core-table';
 import { LOCATION_TERMS, toLocationRow, WGS84_CODE } from './location-terms';
 import type { TrackFootprint } from './track-footprint';
@@ -72,11 +72,10 @@ function formatConditions(transect: Transect): string {
 
 /** Returns the parent event of each route that has been repeated, by route id. */
 export function createRouteEvents(transects: readonly Transect[]): Map<string, EventRow> {
-  const firstVisits = new Map<string, Transect>();
+  const firstVisits = getFirstVisits(transects);
   const routeEvents = new Map<string, EventRow>();
   for (const transect of transects) {
     const firstVisit = firstVisits.get(transect.routeId) ?? transect;
-    firstVisits.set(transect.routeId, firstVisit);
     if (transect === firstVisit && transect.id === transect.routeId) continue;
     routeEvents.set(transect.routeId, {
       eventID: getRouteEventId(transect.routeId),

@@ -29,11 +29,11 @@ interface RecordSizes {
 
 /** Typical bytes per record in the finished file, so KMZ and Darwin Core are after compression. */
 const RECORD_SIZES: Record<ExportFormat, RecordSizes> = {
-  csv: { document: 200, transect: 0, trackPoint: 0, find: 220 },
-  kml: { document: 9000, transect: 2000, trackPoint: 85, find: 2000 },
-  kmz: { document: 2000, transect: 400, trackPoint: 25, find: 200 },
+  csv: { document: 200, transect: 0, trackPoint: 0, find: 200 },
+  kml: { document: 9000, transect: 2000, trackPoint: 75, find: 2200 },
+  kmz: { document: 2000, transect: 400, trackPoint: 17, find: 170 },
   gpx: { document: 250, transect: 100, trackPoint: 105, find: 350 },
-  dwca: { document: 2500, transect: 150, trackPoint: 6, find: 70 },
+  dwca: { document: 2500, transect: 150, trackPoint: 6, find: 50 },
 };
 
 export async function summarizeScope(

@@ -15,6 +15,7 @@ import { openExportSource } from './export-source';
 import { FORMAT_WRITERS } from './format-writers';
 
 export interface ExportResult {
+  directoryUri: string;
   /** Several only if a KML or KMZ continues in volumes. */
   files: GeneratedFile[];
   /** Photos that were left out of a KMZ because their files no longer exist. */
@@ -72,7 +73,7 @@ export async function exportRecords(
       const sizeBytes = (await context.services.files.getFileSize(uri)) ?? 0;
       return { uri, name, mimeType, sizeBytes };
     });
-    return { files: await Promise.all(files), missingPhotoCount };
+    return { directoryUri, files: await Promise.all(files), missingPhotoCount };
   }).catch((error: unknown) => {
     throw toAppError(error);
   });

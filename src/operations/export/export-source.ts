@@ -14,8 +14,8 @@ import type { ExportSource } from '@/formats/export-source';
 
 import type { AppContext } from '../context';
 
-const TRACK_PAGE_SIZE = 2000;
-const FIND_PAGE_SIZE = 200;
+const TRACK_PAGE_SIZE = 1000;
+const FIND_PAGE_SIZE = 100;
 /** A find takes about as long to export as this many track points. */
 const FIND_WORK_UNITS = TRACK_PAGE_SIZE / FIND_PAGE_SIZE;
 

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import type { ExportResult } from '@/operations/export/export-records';
+import { exportRecords } from '@/operations/export/lazy-operations';
+
+import { useExportForm, type ExportForm } from './use-export-form';
+import { useFileDelivery, type FileDelivery } from './use-file-delivery';
+import { useRuntime } from './use-runtime';
+import { useTask, type Task } from './use-task';
+import { useTaskGuard } from './use-task-guard';
+
+type Destination = 'shareSheet' | 'directory';
+
+export interface ExportFlow extends FileDelivery {
+  form: ExportForm;
+  generation: Task<[Destination]>;
+  /** Null until `generation` succeeds. */
+  result: ExportResult | null;
+  isSaved: boolean;
+  returnToForm: () => void;
+}
+
+export function useExport(transectId: string | undefined): ExportFlow {
+  const runtime = useRuntime();
+  const form = useExportForm(transectId);
+  const [result, setResult] = useState<ExportResult | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
+  const delivery = useFileDelivery(result?.directoryUri, () => setIsSaved(true));
+
+  const generation = useTask(async (options, destination: Destination) => {
+    const generated = await exportRecords(runtime, form.request, options);
+    const [firstFile, ...otherFiles] = generated.files;
+    setResult(generated);
+    setIsSaved(false);
+    runtime.services.haptics.play('success');
+    // The share sheet takes one file, and would cover the warning about missing photos.
+    const canShareAtOnce = otherFiles.length === 0 && generated.missingPhotoCount === 0;
+    if (destination === 'directory') delivery.saving.run(generated.files);
+    else if (firstFile && canShareAtOnce) delivery.sharing.run(firstFile);
+  });
+  useTaskGuard(delivery.saving.isPending ? delivery.saving : generation);
+
+  return { ...delivery, form, generation, result, isSaved, returnToForm: () => setResult(null) };
+}
