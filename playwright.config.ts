@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
 /** With PREVIEW_URL, tests use a running `npm run dev` in place of the exported preview. */
-const { CHROMIUM_PATH, PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 function findChromium() {
   const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
@@ -41,7 +41,7 @@ export default defineConfig({
     timezoneId: 'Europe/Belgrade',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
   },
   projects: [
     { name: 'browser', testDir: 'test/browser' },

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 import { use, type ReactElement } from 'react';
 import initSqlJs from 'sql.js';
+import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { App } from '@/root';
 import type { AppRuntime } from '@/runtime';
@@ -14,12 +15,17 @@ import { createBrowserServices } from './preview/browser-services';
 import { openBrowserStorage } from './preview/browser-storage';
 import { PHONE_WINDOW_NAME } from './preview/device-settings';
 import { createPreviewDriver } from './preview/driver';
+import { loadSystemFont } from './preview/system-font';
+
+const fontPromise = loadSystemFont();
 
 async function createPreviewRuntime(): Promise<AppRuntime> {
-  const wasmAsset = Asset.fromModule(require('sql.js/dist/sql-wasm-browser.wasm'));
+  const wasmAsset = Asset.fromModule(sqliteWasm);
   const storage = await openBrowserStorage(await initSqlJs({ locateFile: () => wasmAsset.uri }));
   const services = createBrowserServices(storage);
+  await services.documents.deleteExternalFiles();
   const runtime = createFakeRuntime(services);
+  await fontPromise;
   window.previewDriver = createPreviewDriver(services, runtime, storage);
   return runtime;
 }

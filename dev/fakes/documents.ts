@@ -20,11 +20,14 @@ export interface FakeDocumentService extends DocumentService {
   /** Exposes the existing file at `storageUri` as one that belongs to another app. */
   registerExternalFile(storageUri: string): Promise<ExternalFile>;
   readExternalFile(file: ExternalFile): Promise<Uint8Array>;
+  /** Deletes the created, shared and saved files. */
+  deleteExternalFiles(): Promise<void>;
 }
 
 /** External files have `content://` URIs that `FileService` cannot read, as on Android. */
 export function createFakeDocumentService(files: FakeFileService): FakeDocumentService {
   const storageUrisByContentUri = new Map<string, string>();
+  const externalRootUri = `${files.externalDirectoryUri}documents/`;
 
   function getStorageUri(contentUri: string): string {
     const storageUri = storageUrisByContentUri.get(contentUri);
@@ -33,7 +36,7 @@ export function createFakeDocumentService(files: FakeFileService): FakeDocumentS
   }
 
   async function createStorageUri(name: string): Promise<string> {
-    const directoryUri = `${files.externalDirectoryUri}documents/${generateId()}/`;
+    const directoryUri = `${externalRootUri}${generateId()}/`;
     await files.createDirectory(directoryUri);
     return directoryUri + name;
   }
@@ -61,6 +64,7 @@ export function createFakeDocumentService(files: FakeFileService): FakeDocumentS
       return documents.describeFile(contentUri);
     },
     readExternalFile: async (file) => files.readFile(getStorageUri(file.uri)),
+    deleteExternalFiles: () => files.deleteDirectory(externalRootUri),
     async pickFiles({ multiple }) {
       return (documents.pickQueue.shift() ?? []).slice(0, multiple ? undefined : 1);
     },

@@ -14,12 +14,20 @@ const fixRowSchema = z.object({
   speedMps: z.number().nullable(),
 });
 
-export type FixRow = z.infer<typeof fixRowSchema>;
+type FixRow = z.infer<typeof fixRowSchema>;
 
-/** Parses a CSV file with the columns of `FixRow`. Throws a `ZodError` that names a bad cell. */
+export class FixFileError extends Error {}
+
+/** Parses a CSV file with the columns of `FixRow`. The error names the first bad cell. */
 export function parseFixRows(csvText: string): FixRow[] {
   const { data } = Papa.parse(csvText, { header: true, dynamicTyping: true, skipEmptyLines: true });
-  return z.array(fixRowSchema).min(1).parse(data);
+  if (data.length === 0) throw new FixFileError('The file has no rows');
+  return data.map((row, index) => {
+    const result = fixRowSchema.safeParse(row);
+    if (result.success) return result.data;
+    const [issue] = result.error.issues;
+    throw new FixFileError(`Row ${index + 1}, column ${issue?.path.join()}: ${issue?.message}`);
+  });
 }
 
 /** Emits each row at its elapsed time after the clock's next second. */

@@ -14,7 +14,7 @@
   color: var(--text);
   background: radial-gradient(circle at 35% 30%, #313c22, #161a10 75%);
   font:
-    14px/1.3 system-ui,
+    14px/1.3 Roboto,
     sans-serif;
 
   & * {

@@ -5,7 +5,8 @@ export function createCanvasContext(
   width: number,
   height: number,
 ): OffscreenCanvasRenderingContext2D {
-  const context = new OffscreenCanvas(width, height).getContext('2d');
+  // Every canvas is read back, which is slow from an emulated GPU.
+  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error(`Cannot create a canvas of ${width} × ${height} px`);
   return context;
 }

@@ -8,7 +8,7 @@ import { createRandom } from './random';
 import { createSurvey, insertSurvey, type Survey } from './survey';
 
 /** `medium` is one season and `large` is ten. Point and find counts are per transect. */
-export const DATASETS = {
+const DATASETS = {
   small: { seed: 101, transectCount: 1, pointCount: 3000, findCount: 40 },
   medium: { seed: 102, transectCount: 100, pointCount: 2000, findCount: 50 },
   large: { seed: 103, transectCount: 1000, pointCount: 2000, findCount: 50 },

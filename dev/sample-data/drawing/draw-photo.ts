@@ -9,14 +9,15 @@ import { SCENE_HEIGHT, SCENE_WIDTH, type Canvas } from './shapes';
 
 /** Longer than 2048 px, so that the app has to resize it. */
 const CAMERA_SIZE = { width: 2400, height: 1800 };
+/** Enlarging the small ground blurs it, as a macro lens does. */
+const GROUND_SIZE = { width: 400, height: 300 };
 
 let cameraPhotoCount = 0;
 
-/** Blurs the ground, as a macro lens does. */
-function blurCanvas(canvas: Canvas): void {
-  canvas.filter = `blur(${canvas.canvas.width / 450}px)`;
-  canvas.drawImage(canvas.canvas, 0, 0, SCENE_WIDTH, SCENE_HEIGHT);
-  canvas.filter = 'none';
+function createScene({ width, height }: ImageSize): Canvas {
+  const canvas = createCanvasContext(width, height);
+  canvas.scale(width / SCENE_WIDTH, height / SCENE_HEIGHT);
+  return canvas;
 }
 
 function drawVignette(canvas: Canvas): void {
@@ -30,10 +31,10 @@ function drawVignette(canvas: Canvas): void {
 /** Returns a JPEG of an animal seen from above. `seed` selects its pose and surroundings. */
 export function drawPhoto(style: AnimalStyle, size: ImageSize, seed: number): Promise<Uint8Array> {
   const random = createRandom(seed);
-  const canvas = createCanvasContext(size.width, size.height);
-  canvas.scale(size.width / SCENE_WIDTH, size.height / SCENE_HEIGHT);
-  drawGround(canvas, style.ground, random);
-  blurCanvas(canvas);
+  const ground = createScene(GROUND_SIZE);
+  drawGround(ground, style.ground, random);
+  const canvas = createScene(size);
+  canvas.drawImage(ground.canvas, 0, 0, SCENE_WIDTH, SCENE_HEIGHT);
   drawAnimal(canvas, style, random);
   drawVignette(canvas);
   return encodeCanvas(canvas.canvas, 0.85);
