@@ -1,4 +1,4 @@
-import { createContext, use, useEffect } from 'react';
+import { createContext, use, useEffect, type Dispatch, type SetStateAction } from 'react';
 
 export interface Toast {
   message: string;
@@ -6,23 +6,27 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-type ShowToast = (toast: Toast) => void;
+/** The space that a screen's controls take from its bottom safe area and its right edge, in dp. */
+export interface ToastOffset {
+  bottom: number;
+  right: number;
+}
 
-export const ShowToastContext = createContext<ShowToast>(() => {
-  throw new Error('A toast was shown outside ToastProvider');
+export const SetToastContext = createContext<Dispatch<SetStateAction<Toast | null>>>(() => {
+  throw new Error('A toast was set outside ToastProvider');
 });
 
-export const SetToastOffsetContext = createContext<(offset: number) => void>(() => {
+export const SetToastOffsetContext = createContext<(offset: ToastOffset) => void>(() => {
   throw new Error('useToastOffset was called outside ScreenHost');
 });
 
 /** Returns a function that shows a toast in place of the current one. It survives navigation. */
-export function useToast(): ShowToast {
-  return use(ShowToastContext);
+export function useToast(): (toast: Toast) => void {
+  return use(SetToastContext);
 }
 
-/** Keeps toasts on this screen `offset` dp above the bottom safe area, clear of its controls. */
-export function useToastOffset(offset: number): void {
+/** Keeps toasts on this screen clear of its controls. */
+export function useToastOffset(bottom: number, right = 0): void {
   const setOffset = use(SetToastOffsetContext);
-  useEffect(() => setOffset(offset), [setOffset, offset]);
+  useEffect(() => setOffset({ bottom, right }), [setOffset, bottom, right]);
 }

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { getSpeciesIconName, SILHOUETTE_SIZE, SPECIES_ICONS } from '@/constants/species-icons';
+import {
+  getSpeciesIconName,
+  SILHOUETTE_FRACTION,
+  SILHOUETTE_SIZE,
+  SPECIES_ICONS,
+} from '@/constants/species-icons';
 import { SIZES } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-
-/** The silhouette's width as a fraction of the circle's diameter. */
-const SILHOUETTE_FRACTION = 0.7;
 
 interface SpeciesGlyphProps {
   speciesId: string;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +19,9 @@ interface ConfirmRequest extends Confirmation {
 /** Provides `useConfirm` and the overlay host to one screen, and to the sheets on it. */
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
+
+  // A request that is replaced or unmounted without an answer counts as declined.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
     return new Promise((resolve) => setRequest({ ...confirmation, resolve, isVisible: true }));

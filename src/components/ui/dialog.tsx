@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OPACITIES, RADII, SPACING, TRANSITION_DURATION_MS } from '@/constants/theme';
@@ -27,7 +26,6 @@ interface DialogProps {
 export function Dialog({ isVisible, onClose, label, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const isMounted = useExitDelay(isVisible);
   if (!isMounted) return null;
   return (
@@ -38,8 +36,8 @@ export function Dialog({ isVisible, onClose, label, children }: DialogProps): Re
         onBackButtonPress={onClose}
         customBackdrop={<Scrim onPress={onClose} />}
         backdropOpacity={OPACITIES.scrim}
-        animationIn={isMotionReduced ? 'fadeIn' : 'fadeInUp'}
-        animationOut={isMotionReduced ? 'fadeOut' : 'fadeOutDown'}
+        animationIn="fadeIn"
+        animationOut="fadeOut"
         animationInTiming={TRANSITION_DURATION_MS}
         animationOutTiming={TRANSITION_DURATION_MS}
         backdropTransitionInTiming={TRANSITION_DURATION_MS}

@@ -10,6 +10,8 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { SetToastContext } from '@/hooks/use-toast';
+
 interface Layer {
   id: string;
   content: ReactNode;
@@ -57,9 +59,15 @@ export function Overlay({
 }): ReactNode {
   const id = useId();
   const setLayers = use(SetLayersContext);
+  const setToast = use(SetToastContext);
 
   useLayoutEffect(() => {
+    // Both would cover the overlay.
     Keyboard.dismiss();
+    setToast(null);
+  }, [setToast]);
+
+  useLayoutEffect(() => {
     setLayers((layers) => [...layers, { id, content: null, isActive: false }]);
     return () => setLayers((layers) => layers.filter((layer) => layer.id !== id));
   }, [id, setLayers]);

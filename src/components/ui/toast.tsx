@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStylesHook } from '@/hooks/use-theme';
-import { ShowToastContext, type Toast } from '@/hooks/use-toast';
+import { SetToastContext, type Toast, type ToastOffset } from '@/hooks/use-toast';
 
 import { Icon } from './icon';
 import { KeyboardAvoider } from './keyboard-avoider';
@@ -32,23 +32,28 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   }, [toast]);
 
   return (
-    <ShowToastContext value={setToast}>
+    <SetToastContext value={setToast}>
       <CurrentToastContext value={toast && { toast, hideToast: () => setToast(null) }}>
         {children}
       </CurrentToastContext>
-    </ShowToastContext>
+    </SetToastContext>
   );
 }
 
-/** Draws the current toast `offset` dp above the bottom safe area. Only its action takes touches. */
-export function ToastOutlet({ offset }: { offset: number }): ReactNode {
+/** Draws the current toast. Only its action takes touches. */
+export function ToastOutlet({ offset }: { offset: ToastOffset }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const current = use(CurrentToastContext);
   return (
     <KeyboardAvoider style={styles.outlet}>
       {current && (
-        <View style={[styles.toast, { marginBottom: insets.bottom + offset }]}>
+        <View
+          style={[
+            styles.toast,
+            { marginBottom: insets.bottom + offset.bottom, marginRight: SPACING.lg + offset.right },
+          ]}
+        >
           <ToastContent {...current} />
         </View>
       )}
@@ -88,7 +93,7 @@ const useStyles = createStylesHook((colors) => ({
   outlet: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
-    marginHorizontal: SPACING.lg,
+    marginLeft: SPACING.lg,
     borderRadius: RADII.card,
     backgroundColor: colors.inverseSurface,
     boxShadow: FLOATING_SHADOW,
