@@ -1,7 +1,7 @@
 import sharp, { type OverlayOptions } from 'sharp';
 
 import { CLUSTER_BUCKETS, MAP_SIZES } from '@/constants/map';
-import { SILHOUETTE_SIZE, SPECIES_ICONS } from '@/constants/species-icons';
+import { SILHOUETTE_FRACTION, SILHOUETTE_SIZE, SPECIES_ICONS } from '@/constants/species-icons';
 import { THEMES } from '@/constants/theme';
 
 const OUTPUT_DIRECTORY = 'assets/markers';
@@ -10,7 +10,6 @@ const FONT_PATH =
 const PIXEL_RATIOS = [1, 2, 3];
 const BASE_DPI = 72;
 const SHADOW_MARGIN = 4;
-const SILHOUETTE_FRACTION = 0.7;
 const LARGEST_EXACT_COUNT = 9;
 
 const { colors } = THEMES.light;

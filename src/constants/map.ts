@@ -4,10 +4,12 @@ export const MAP_SIZES = {
   traceCasingWidth: 8,
   guideWidth: 3,
   guideDash: 8,
-  marker: 36,
+  marker: 34,
   markerOutline: 2.5,
   startDot: 8,
   positionDot: 16,
+  /** Wider than a marker, so that the position shows around a find that was just made. */
+  positionHalo: 58,
   dotOutline: 3,
 } as const;
 

@@ -18,13 +18,21 @@ export const MAX_GUIDE_VERTEX_COUNT = 500;
 const MAX_MARKER_COUNT = 150;
 
 /** Finds closer than this, in dp, share a marker. */
-const CLUSTER_RADIUS = 40;
+const CLUSTER_RADIUS = 44;
 /** Markers this far outside the frame, in dp, are ready when a pan reveals them. */
 const OVERSCAN = 96;
 
 export type MapFind = Pick<
   Find,
-  'id' | 'lat' | 'lon' | 'speciesId' | 'identification' | 'abundance' | 'observedAt'
+  | 'id'
+  | 'lat'
+  | 'lon'
+  | 'speciesId'
+  | 'identification'
+  | 'stage'
+  | 'dataType'
+  | 'abundance'
+  | 'observedAt'
 >;
 
 /** One find, or several that would overlap. */

@@ -64,7 +64,7 @@ export function useGridCamera({
 
   const startGesture = (): void => {
     'worklet';
-    activeGestureCount.set((count) => count + 1);
+    activeGestureCount.set(activeGestureCount.get() + 1);
     scheduleOnRN(onGestureStart);
   };
 
@@ -78,7 +78,7 @@ export function useGridCamera({
 
   const endGesture = (camera: Camera): void => {
     'worklet';
-    activeGestureCount.set((count) => count - 1);
+    activeGestureCount.set(activeGestureCount.get() - 1);
     if (activeGestureCount.get() > 0) return;
     animateCamera(liveCamera, camera);
     scheduleOnRN(onCameraChange, camera);

@@ -13,7 +13,7 @@ import type { Route } from '@/domain/route';
 /** The position moves this far, in dp, before the map follows. Most fixes then redraw only the dot. */
 const FOLLOW_THRESHOLD = 48;
 /** Keeps a marker at the edge of the content whole. */
-const FIT_MARGIN = 28;
+const FIT_MARGIN = 34;
 
 interface CameraState {
   isFollowing: boolean;

@@ -92,7 +92,7 @@ export function GoogleMapView({
       <GuideLines route={guideRoute} colors={colors} camera={viewport.camera} />
       <TraceLines route={route} colors={colors} />
       <FindMarkers markers={markers} onMarkerPress={handleMarkerPress} />
-      {position && <PositionOverlay position={position} colors={colors} />}
+      {position && <PositionOverlay position={position} colors={colors} camera={viewport.camera} />}
     </MapView>
   );
 }

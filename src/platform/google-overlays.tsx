@@ -12,7 +12,7 @@ import type { MapMarker, MapPosition } from '@/services/map-view';
 import { getMarkerImage, POSITION_IMAGE, START_IMAGE } from './marker-images';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const Z_INDEXES = { accuracy: 1, guide: 2, casing: 3, trace: 4, start: 5, find: 6, position: 7 };
+const Z_INDEXES = { accuracy: 1, guide: 2, casing: 3, trace: 4, start: 5, position: 6, find: 7 };
 const ACCURACY_CIRCLE_ALPHA_HEX = Math.round(ACCURACY_CIRCLE_OPACITY * 255).toString(16);
 
 export function toLatLng({ lat, lon }: Coordinate): LatLng {
@@ -114,15 +114,17 @@ export function FindMarkers({ markers, onMarkerPress }: FindMarkersProps): React
 interface PositionOverlayProps {
   position: MapPosition;
   colors: Colors;
+  camera: Camera;
 }
 
 /** Draws the app's own fix. `showsUserLocation` would start a second, unfiltered receiver. */
-export function PositionOverlay({ position, colors }: PositionOverlayProps): ReactNode {
+export function PositionOverlay({ position, colors, camera }: PositionOverlayProps): ReactNode {
+  const haloRadiusM = (MAP_SIZES.positionHalo / 2) * getMetresPerDp(camera);
   return (
     <>
       <Circle
         center={toLatLng(position)}
-        radius={position.accuracyM}
+        radius={Math.max(position.accuracyM, haloRadiusM)}
         fillColor={colors.position + ACCURACY_CIRCLE_ALPHA_HEX}
         strokeColor="transparent"
         zIndex={Z_INDEXES.accuracy}

@@ -1,16 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScientificName } from '@/components/species/scientific-name';
-import { SpeciesIcon } from '@/components/species/species-icon';
-import { Row } from '@/components/ui/row';
+import { FindRow } from '@/components/find/find-row';
 import { RowGroup, RowGroupItem } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/theme';
 import type { MapFind } from '@/domain/map-markers';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useLocalName } from '@/hooks/use-local-name';
 
 /** A longer list takes the full height and recycles its rows. */
 const MAX_PLAIN_ROW_COUNT = 8;
@@ -30,22 +26,12 @@ export function ClusterSheet({
   onClose,
 }: ClusterSheetProps): ReactNode {
   const { t } = useTranslation();
-  const getLocalName = useLocalName();
-  const { formatTime } = useFormatters();
   const isShort = finds.length <= MAX_PLAIN_ROW_COUNT;
 
-  const renderRow = (find: MapFind): ReactElement => (
-    <Row
-      leading={<SpeciesIcon speciesId={find.speciesId} />}
-      title={getLocalName(find.speciesId)}
-      subtitle={<ScientificName taxon={find} />}
-      trailing={`×${find.abundance} · ${formatTime(find.observedAt)}`}
-      onPress={() => {
-        onClose();
-        onFindPress(find.id);
-      }}
-    />
-  );
+  function handleFindPress(findId: string): void {
+    onClose();
+    onFindPress(findId);
+  }
 
   return (
     <Sheet
@@ -58,7 +44,7 @@ export function ClusterSheet({
       {isShort ? (
         <RowGroup>
           {finds.map((find) => (
-            <Fragment key={find.id}>{renderRow(find)}</Fragment>
+            <FindRow key={find.id} find={find} onPress={() => handleFindPress(find.id)} />
           ))}
         </RowGroup>
       ) : (
@@ -68,7 +54,7 @@ export function ClusterSheet({
           contentContainerStyle={{ padding: SPACING.lg }}
           renderItem={({ item, index }) => (
             <RowGroupItem isFirst={index === 0} isLast={index === finds.length - 1}>
-              {renderRow(item)}
+              <FindRow find={item} onPress={() => handleFindPress(item.id)} />
             </RowGroupItem>
           )}
         />

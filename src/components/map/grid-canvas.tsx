@@ -20,6 +20,7 @@ import { getRoutePathData } from './route-path';
 
 /** The canvas extends this far past each edge, so that a pan reveals drawn content. */
 const OVERSCAN = 128;
+const CELLS_PER_SCALE_BAR = 2;
 
 function getLineOffsets(origin: number, spacing: number, length: number): string[] {
   const first = origin - Math.floor(origin / spacing) * spacing;
@@ -27,12 +28,11 @@ function getLineOffsets(origin: number, spacing: number, length: number): string
   return Array.from({ length: lineCount }, (_, index) => (first + index * spacing).toFixed(1));
 }
 
-/** One cell is as long as the scale bar. */
 function getGridPathData(viewport: Viewport): string {
   const { camera, width, height } = viewport;
   // Measured from a whole degree, so that the lines stay on the ground during a pan.
   const anchor = { lat: Math.round(camera.lat), lon: Math.round(camera.lon), zoom: camera.zoom };
-  const spacing = getMapScale(camera).distanceM / getMetresPerDp(anchor);
+  const spacing = getMapScale(camera).distanceM / CELLS_PER_SCALE_BAR / getMetresPerDp(anchor);
   const origin = projectToScreen(viewport, anchor);
   return [
     ...getLineOffsets(origin.x, spacing, width).map((x) => `M${x} 0V${height}`),

@@ -41,9 +41,13 @@ export function AccuracyCircle({ projection, position }: DotProps<MapPosition>):
   const styles = useStyles();
   const { liveCamera } = projection;
   const { accuracyM } = position;
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: accuracyM / getMetresPerDp(liveCamera.get()) / UNSCALED_RADIUS }],
-  }));
+  const animatedStyle = useAnimatedStyle(() => {
+    const radius = Math.max(
+      accuracyM / getMetresPerDp(liveCamera.get()),
+      MAP_SIZES.positionHalo / 2,
+    );
+    return { transform: [{ scale: radius / UNSCALED_RADIUS }] };
+  });
   return (
     <GridAnchor projection={projection} coordinate={position}>
       <Animated.View style={[styles.accuracyCircle, animatedStyle]} />

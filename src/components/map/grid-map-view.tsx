@@ -4,8 +4,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { getFrameCenter } from '@/domain/map-camera';
 import { useGridCamera } from '@/hooks/use-grid-camera';
-import type { MapViewProps } from '@/services/map-view';
 import { useTheme } from '@/hooks/use-theme';
+import type { MapViewProps } from '@/services/map-view';
 
 import { GridCanvas } from './grid-canvas';
 import { AccuracyCircle, PositionDot, StartDot } from './grid-dots';
@@ -38,8 +38,8 @@ export function GridMapView(props: MapViewProps): ReactNode {
       />
       {position && <AccuracyCircle projection={projection} position={position} />}
       {start && <StartDot projection={projection} position={start} />}
-      <GridMarkers projection={projection} markers={markers} onMarkerPress={onMarkerPress} />
       {position && <PositionDot projection={projection} position={position} />}
+      <GridMarkers projection={projection} markers={markers} onMarkerPress={onMarkerPress} />
     </View>
   );
   return isInteractive ? <GestureDetector gesture={gesture}>{map}</GestureDetector> : map;

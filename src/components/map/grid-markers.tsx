@@ -23,7 +23,9 @@ interface GridMarkersProps extends Pick<MapViewProps, 'markers' | 'onMarkerPress
 
 export function GridMarkers({ markers, projection, onMarkerPress }: GridMarkersProps): ReactNode {
   const styles = useStyles();
-  return markers.map((marker) => (
+  // North-east first, so that a neighbour never covers the count at a marker's top right.
+  const sortedMarkers = [...markers].sort((a, b) => b.lat + b.lon - (a.lat + a.lon));
+  return sortedMarkers.map((marker) => (
     <GridAnchor key={marker.id} projection={projection} coordinate={marker} isPressable>
       {onMarkerPress ? (
         <Touchable

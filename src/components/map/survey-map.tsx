@@ -55,6 +55,9 @@ export function SurveyMap({
   const drawnRoute = simplifyRoute(route, MAX_ROUTE_VERTEX_COUNT);
   const drawnGuideRoute = simplifyRoute(guideRoute, MAX_GUIDE_VERTEX_COUNT);
   const findIndex = createFindIndex(finds);
+  // A gesture on an empty map would stop it from following the first fix.
+  const isEmpty = !position && route.length + guideRoute.length + finds.length === 0;
+  const hasControls = isInteractive && !isEmpty;
   const frame = { width, height, padding: { ...NO_PADDING, ...padding } };
   const mapCamera = useMapCamera({
     frame,
@@ -92,12 +95,12 @@ export function SurveyMap({
         guideRoute={drawnGuideRoute}
         markers={markers}
         position={position}
-        isInteractive={isInteractive}
+        isInteractive={hasControls}
         onGestureStart={() => moveCamera(camera)}
         onCameraChange={moveCamera}
         onMarkerPress={onFindPress && handleMarkerPress}
       />
-      {isInteractive && (
+      {hasControls && (
         <MapControls
           padding={frame.padding}
           mapCamera={mapCamera}
