@@ -8,14 +8,14 @@ export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export type Timestamp = string;
 
 const TIMESTAMP_PATTERN =
-  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}[+-](0\d|1[0-4]):[0-5]\d$/;
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}[+-](?:0\d|1[0-4]):[0-5]\d$/;
 
 /** Returns whether `text` has the `Timestamp` form and names a date that exists. */
 export function isTimestamp(text: string): boolean {
   if (!TIMESTAMP_PATTERN.test(text)) return false;
-  // Date.parse rolls 30 February over to March, which changes the day of the month.
-  const dayOfMonth = new Date(`${text.slice(0, 10)}T00:00:00Z`).getUTCDate();
-  return dayOfMonth === Number(text.slice(8, 10));
+  const dayOfMonth = Number(text.slice(8, 10));
+  // Every month has 28 days. Date rolls 30 February over to March, which changes the day.
+  return dayOfMonth <= 28 || new Date(`${text.slice(0, 10)}T00:00:00Z`).getUTCDate() === dayOfMonth;
 }
 
 export const timestampSchema = z.string().refine(isTimestamp);

@@ -18,7 +18,11 @@ export function BackupButtons({ flow }: { flow: BackupFlow }): ReactNode {
   const onlyFile = backup.files.length === 1 ? backup.files[0] : undefined;
   return (
     <>
-      <Button icon={FolderDown} label={t('transfer.saveToFolder')} onPress={() => saving.run()} />
+      <Button
+        icon={FolderDown}
+        label={t('transfer.saveToFolder')}
+        onPress={() => saving.run(backup.files)}
+      />
       {onlyFile && (
         <Button
           variant="secondary"
