@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { AppError } from '@/domain/app-error';
 import type { ExportResult } from '@/operations/export/export-records';
 import { exportRecords } from '@/operations/export/lazy-operations';
 
@@ -16,6 +17,9 @@ export interface ExportFlow extends FileDelivery {
   generation: Task<[Destination]>;
   /** Null until `generation` succeeds. */
   result: ExportResult | null;
+  saveResult: () => void;
+  /** The failure to save this result. An earlier result's is not shown. */
+  saveError: AppError | null;
   isSaved: boolean;
   returnToForm: () => void;
 }
@@ -24,21 +28,35 @@ export function useExport(transectId: string | undefined): ExportFlow {
   const runtime = useRuntime();
   const form = useExportForm(transectId);
   const [result, setResult] = useState<ExportResult | null>(null);
-  const [isSaved, setIsSaved] = useState(false);
-  const delivery = useFileDelivery(result?.directoryUri, () => setIsSaved(true));
+  const [saveStatus, setSaveStatus] = useState<'none' | 'started' | 'saved'>('none');
+  const delivery = useFileDelivery(result?.directoryUri, () => setSaveStatus('saved'));
+
+  function saveFiles({ files }: ExportResult): void {
+    setSaveStatus('started');
+    delivery.saving.run(files);
+  }
 
   const generation = useTask(async (options, destination: Destination) => {
     const generated = await exportRecords(runtime, form.request, options);
     const [firstFile, ...otherFiles] = generated.files;
     setResult(generated);
-    setIsSaved(false);
+    setSaveStatus('none');
     runtime.services.haptics.play('success');
     // The share sheet takes one file, and would cover the warning about missing photos.
     const canShareAtOnce = otherFiles.length === 0 && generated.missingPhotoCount === 0;
-    if (destination === 'directory') delivery.saving.run(generated.files);
+    if (destination === 'directory') saveFiles(generated);
     else if (firstFile && canShareAtOnce) delivery.sharing.run(firstFile);
   });
   useTaskGuard(delivery.saving.isPending ? delivery.saving : generation);
 
-  return { ...delivery, form, generation, result, isSaved, returnToForm: () => setResult(null) };
+  return {
+    ...delivery,
+    form,
+    generation,
+    result,
+    saveResult: () => result && saveFiles(result),
+    saveError: saveStatus === 'started' ? delivery.saving.error : null,
+    isSaved: saveStatus === 'saved',
+    returnToForm: () => setResult(null),
+  };
 }

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { CONDITION_ENUMS, FIND_ENUMS } from '@/domain/enums';
 
-type EnumName = keyof typeof FIND_ENUMS | keyof typeof CONDITION_ENUMS;
+export type EnumName = keyof typeof FIND_ENUMS | keyof typeof CONDITION_ENUMS;
 
 /** Returns the label of `value`, for code that handles every enum field alike. */
 export function getEnumLabel(t: TFunction, name: EnumName, value: string): string {

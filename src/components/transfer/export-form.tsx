@@ -19,32 +19,32 @@ import {
 import { ExportFormats } from './export-formats';
 import { ExportScopeChoice } from './export-scope';
 
-interface ExportFormProps {
+interface ExportFormButtonsProps {
   flow: ExportFlow;
   summary: ScopeSummary;
 }
 
-export function ExportFormFields({ flow, summary }: ExportFormProps): ReactNode {
+export function ExportFormFields({ flow }: { flow: ExportFlow }): ReactNode {
   const { t } = useTranslation();
   const { form, generation } = flow;
-  const needsOtherFormat =
-    summary.transectCount > 0 && !hasExportableRecords(summary, form.request.format);
   return (
     <ContentScrollView>
       <ErrorNotice error={generation.error ?? form.summary.error} />
       {generation.wasCancelled && <Notice message={t('export.cancelled')} />}
       <ExportScopeChoice form={form} />
-      {needsOtherFormat && <Notice tone="warning" message={t('export.noFindsForCsv')} />}
       <ExportFormats form={form} />
     </ContentScrollView>
   );
 }
 
-export function ExportFormButtons({ flow, summary }: ExportFormProps): ReactNode {
+export function ExportFormButtons({ flow, summary }: ExportFormButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
   const { form, generation } = flow;
   const canExport = hasExportableRecords(summary, form.request.format);
+  if (!canExport && summary.transectCount > 0) {
+    return <Notice tone="warning" message={t('export.noFindsForCsv')} />;
+  }
   const size = formatBytes(estimateExportBytes(summary, form.request));
   return (
     <View>

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { isOptionEnabled } from '@/domain/export-options';
 import { goBack } from '@/hooks/navigation';
 import type { ExportFlow } from '@/hooks/use-export';
 import type { ExportResult } from '@/operations/export/export-records';
@@ -22,14 +23,18 @@ interface ExportResultProps {
 export function ExportResultFiles({ flow, result }: ExportResultProps): ReactNode {
   const { t } = useTranslation();
   const { files, missingPhotoCount } = result;
+  const { request } = flow.form;
+  const heading = flow.isSaved
+    ? ({ icon: Check, iconColor: 'green', title: t('export.savedTitle') } as const)
+    : { ...FORMAT_ICONS[request.format], title: t('export.readyTitle') };
+  const isGeneralized = isOptionEnabled(request, 'hideExactLocations');
   return (
     <>
-      {flow.isSaved ? (
-        <EmptyState icon={Check} iconColor="green" title={t('export.savedTitle')} />
-      ) : (
-        <EmptyState {...FORMAT_ICONS[flow.form.request.format]} title={t('export.readyTitle')} />
-      )}
-      <ErrorNotice error={flow.saving.error} />
+      <EmptyState
+        {...heading}
+        message={t(isGeneralized ? 'export.locationsHidden' : 'export.locationsExact')}
+      />
+      <ErrorNotice error={flow.saveError} />
       {missingPhotoCount > 0 && (
         <Notice tone="warning" message={t('export.missingPhotos', { count: missingPhotoCount })} />
       )}
@@ -57,7 +62,7 @@ export function ExportResultButtons({ flow, result: { files } }: ExportResultPro
           variant={onlyFile ? 'secondary' : 'primary'}
           icon={FolderDown}
           label={t('transfer.saveToFolder')}
-          onPress={() => flow.saving.run(files)}
+          onPress={flow.saveResult}
         />
       )}
       <Button variant="quiet" label={t('export.changeOptions')} onPress={flow.returnToForm} />

@@ -87,7 +87,7 @@ export function ExportSheet({ flow }: { flow: ExportFlow }): ReactNode {
       isScrollable={false}
       footer={<ExportFormButtons flow={flow} summary={summary} />}
     >
-      <ExportFormFields flow={flow} summary={summary} />
+      <ExportFormFields flow={flow} />
     </RouteSheet>
   );
 }

@@ -1,5 +1,4 @@
-import { FIND_ENUMS } from '@/domain/enums';
-import type { Find } from '@/domain/find';
+import { FIND_ENUM_NAMES, type Find } from '@/domain/find';
 import { getSpecies } from '@/domain/species';
 import { getLocalName } from '@/domain/taxon';
 import { toEpochMs, type Timestamp } from '@/domain/timestamp';
@@ -13,7 +12,6 @@ import { formatTextElement, XML_DECLARATION } from '../xml-text';
 
 /** About one centimetre. GPX numbers are xsd:decimal, which has no exponent notation. */
 const DEGREE_DECIMAL_COUNT = 7;
-const FIND_ENUM_NAMES = Object.keys(FIND_ENUMS) as (keyof typeof FIND_ENUMS)[];
 
 function formatCoordinateAttributes({ lat, lon }: Find | TrackPoint): string {
   const longitude = lon.toFixed(DEGREE_DECIMAL_COUNT);

@@ -6,6 +6,7 @@ import type { Find } from '@/domain/find';
 import { getPhotoPath, type Photo } from '@/domain/photo';
 import { getDatePart, toEpochMs, type Timestamp } from '@/domain/timestamp';
 import { getActiveDurationMs, type Transect } from '@/domain/transect';
+import { getEnumLabel, type EnumName } from '@/i18n/enum-labels';
 import { FORMATTERS } from '@/i18n/formatters';
 
 import type { DocumentInfo } from '../export-source';
@@ -13,8 +14,6 @@ import type { FieldName } from '../field-labels';
 import { escapeXml } from '../xml-text';
 
 const PHOTO_WIDTH_PX = 360;
-
-type EnumName = keyof typeof FIND_ENUMS | keyof typeof CONDITION_ENUMS;
 
 interface FindNames {
   scientificName: string | null;
@@ -56,8 +55,7 @@ function createEnumRowsFormatter<Name extends EnumName>(
 ): (record: Record<Name, string | null>) => string {
   const fields = (Object.keys(enums) as Name[]).map((name) => {
     const formatRow = createRowFormatter(t, name);
-    const labels: Record<string, string> = t(`fields.${name as EnumName}`, { returnObjects: true });
-    const rows = enums[name].map((code) => [code, formatRow(labels[code] ?? code)] as const);
+    const rows = enums[name].map((code) => [code, formatRow(getEnumLabel(t, name, code))] as const);
     return { name, rowsByCode: new Map<string | null, string>(rows) };
   });
   return (record) => fields.map(({ name, rowsByCode }) => rowsByCode.get(record[name])).join('');

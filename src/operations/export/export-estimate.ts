@@ -57,16 +57,17 @@ export function hasExportableRecords(counts: ScopeCounts, format: ExportFormat):
   return counts.findCount > 0 || (format !== 'csv' && counts.transectCount > 0);
 }
 
+/** Returns two significant digits, which is as exact as it can be. */
 export function estimateExportBytes(summary: ScopeSummary, request: ExportRequest): number {
   const sizes = RECORD_SIZES[request.format];
   const hasTracks = !isOptionEnabled(request, 'hideExactLocations');
-  return (
+  const sizeBytes =
     sizes.document +
     sizes.transect * summary.transectCount +
     sizes.find * summary.findCount +
     (hasTracks ? sizes.trackPoint * summary.trackPointCount : 0) +
-    (isOptionEnabled(request, 'includePhotos') ? summary.photoBytes : 0)
-  );
+    (isOptionEnabled(request, 'includePhotos') ? summary.photoBytes : 0);
+  return Number(sizeBytes.toPrecision(2));
 }
 
 /** An archive's text is on disk before it is compressed, and is at most as large as plain KML. */
