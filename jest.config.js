@@ -46,6 +46,7 @@ function createPhoneProject(platform) {
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/native-layout.ts',
+      '<rootDir>/test/support/phone-text-decoder.ts',
     ],
     // React Native's setImmediate is a microtask, so a fake timer must not hold it back.
     fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },

@@ -12,6 +12,7 @@ import { deleteTransect } from '@/operations/review/edit-transect';
 
 import { createVolumes, restoreVolumes } from '../support/backups';
 import { openCompleteDraft, pickPhotos } from '../support/finds';
+import { exportVolumes, importContent } from '../support/imports';
 import { createTestRuntime, walk } from '../support/runtime';
 import { readStoredData, storeSurvey } from '../support/stored-data';
 import { failEachWrite, FAULT_KINDS } from './fault-injection';
@@ -93,6 +94,17 @@ describe.each(FAULT_KINDS)('a %s at each write', (kind) => {
       await storeSurvey(runtime);
       const survey = await storeSurvey(runtime);
       return () => deleteRecord(runtime, survey);
+    });
+    expectAllOrNothing(outcomes);
+  });
+
+  test('of an import adds all of its records and photos or nothing', async () => {
+    const source = await createTestRuntime();
+    await storeSurvey(source);
+    const [kmz] = await exportVolumes(source, 'kmz');
+    const outcomes = await failEachWrite(kind, async (runtime) => {
+      await storeSurvey(runtime);
+      return () => importContent(runtime, kmz);
     });
     expectAllOrNothing(outcomes);
   });

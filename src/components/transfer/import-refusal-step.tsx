@@ -32,8 +32,8 @@ export function ImportRefusalStep({
       {isBackup && (
         <Button
           variant="quiet"
-          label={t('import.refusal.openBackup')}
-          onPress={() => router.replace('/backup')}
+          label={t('import.refusal.openRestore')}
+          onPress={() => router.replace('/restore')}
         />
       )}
     </>

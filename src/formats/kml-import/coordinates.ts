@@ -7,8 +7,17 @@ const TUPLE_LENGTH = 3;
 
 export type Position = Pick<TrackPoint, 'lat' | 'lon' | 'altitudeM'>;
 
+/** Splits trimmed `text` at whitespace, except next to a comma. */
+export function splitList(text: string): string[] {
+  if (text === '') return [];
+  // Without a JIT, a pattern that matches every separator is much slower than these string calls.
+  const spacedText = text.replaceAll('\n', ' ').replaceAll('\r', ' ').replaceAll('\t', ' ');
+  const list = spacedText.includes('  ') ? spacedText.replace(/ +/g, ' ') : spacedText;
+  return list.replaceAll(' ,', ',').replaceAll(', ', ',').split(' ');
+}
+
 /** Returns NaN for empty text, which `Number` reads as 0. */
-export function parseNumber(text: string | undefined): number {
+function parseNumber(text: string | undefined): number {
   return text ? Number(text) : NaN;
 }
 
@@ -28,11 +37,7 @@ export function readPosition(values: readonly string[], index = 0): Position {
 export function readCoordinates(geometry: XmlElement): Position[] {
   const text = getChildText(geometry, 'coordinates');
   const positions: Position[] = [];
-  if (text === '') return positions;
-  for (const tuple of text
-    .replace(/\s+/g, ' ')
-    .replace(/ , ?|, /g, ',')
-    .split(' ')) {
+  for (const tuple of splitList(text)) {
     const values = tuple.split(',');
     if (values.length > TUPLE_LENGTH && values.at(-1) === '') values.pop();
     if (values.length > TUPLE_LENGTH && values.length % TUPLE_LENGTH !== 0) {

@@ -2,7 +2,7 @@ import { isTimestamp, type Timestamp } from '@/domain/timestamp';
 import type { TrackPoint } from '@/domain/track-point';
 
 import { NULL_LIST_ITEM, type TrackKmlKey } from '../kml/kml-keys';
-import { readCoordinates } from './coordinates';
+import { readCoordinates, splitList } from './coordinates';
 import type { OwnValues } from './own-fields';
 import { InvalidValueError } from './records';
 import type { XmlElement } from './xml-element';
@@ -39,8 +39,7 @@ export function readOwnTrack(lines: readonly XmlElement[], values: OwnValues): T
 }
 
 function readList(values: OwnValues, key: TrackKmlKey): string[] {
-  const text = values.get(key.toLowerCase());
-  return text ? text.split(/\s+/) : [];
+  return splitList(values.get(key.toLowerCase()) ?? '');
 }
 
 function readTime(item: string): Timestamp | null {

@@ -57,9 +57,7 @@ function* splitIntoBatches(outlines: readonly PlacemarkOutline[]): Generator<Pla
 
 function parseRanges(xml: string, ranges: readonly ElementRange[]): XmlElement[] {
   try {
-    return parseElements(
-      ranges.map(({ startIndex, endIndex }) => xml.slice(startIndex, endIndex)).join(''),
-    );
+    return parseElements(ranges.map(({ startIndex, endIndex }) => xml.slice(startIndex, endIndex)));
   } catch {
     // XMLParser refuses names such as "__proto__", which the scanner accepts.
     throw createMalformedError(xml, ranges[0]?.startIndex ?? 0);

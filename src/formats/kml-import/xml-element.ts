@@ -16,6 +16,8 @@ type ParsedNode = Record<string, ParsedNode[]> & {
   ':@'?: Record<string, string>;
 };
 
+const LONG_ELEMENT_LENGTH = 10_000;
+
 /** Matches a CDATA section, a comment, or a long run of plain text between two tags. */
 const LONG_TEXT_PATTERN = /<!\[CDATA\[[^]*?\]\]>|<!--[^]*?-->|>([^<>&"']{256,})(?=<)/g;
 
@@ -41,13 +43,18 @@ export function getLocalName(tagName: string): string {
   return tagName.slice(tagName.indexOf(':') + 1).toLowerCase();
 }
 
-/** Parses a sequence of sibling elements that `scanXml` found well-formed. */
-export function parseElements(xml: string): XmlElement[] {
-  // XMLParser appends text one character at a time, but takes a CDATA section as one slice.
-  const xmlWithSections = xml.replace(LONG_TEXT_PATTERN, (match, text?: string) =>
+/** Parses `sources`, each an element that `scanXml` found well-formed, with one parser call. */
+export function parseElements(sources: readonly string[]): XmlElement[] {
+  const xml = sources.map(wrapLongTexts).join('');
+  return createElement('', parser.parse(xml), undefined).children;
+}
+
+/** XMLParser appends text one character at a time, but takes a CDATA section as one slice. */
+function wrapLongTexts(source: string): string {
+  if (source.length < LONG_ELEMENT_LENGTH) return source;
+  return source.replace(LONG_TEXT_PATTERN, (match, text?: string) =>
     text === undefined ? match : `><![CDATA[${text}]]>`,
   );
-  return createElement('', parser.parse(xmlWithSections), undefined).children;
 }
 
 export function getChild(element: XmlElement, name: string): XmlElement | undefined {

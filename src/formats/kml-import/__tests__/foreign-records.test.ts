@@ -54,7 +54,7 @@ describe('a point', () => {
   });
 
   test('keeps a long text that contains the end of a CDATA section', async () => {
-    const name = `${'a'.repeat(300)}]]`;
+    const name = `${'a'.repeat(20_000)}]]`;
     expect((await readFind(buildPoint(name, TIME_STAMP))).notes).toBe(name);
   });
 
