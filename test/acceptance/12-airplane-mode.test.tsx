@@ -16,8 +16,7 @@ it('saves a transect and a find, and draws them on the grid, when no tile loads'
   await app.walk(100);
 
   await pressButton(app, 'Add find');
-  await pressButton(app, /Choose a species/);
-  await pressButton(app, /^Fire salamander/);
+  await app.user.press(await screen.findByRole('radio', { name: /^Fire salamander/ }));
   await pressButton(app, 'Save');
 
   expect(await screen.findByRole('button', { name: 'Fire salamander, ×1' })).toBeOnTheScreen();

@@ -31,7 +31,7 @@ export function RecordingView({ transectId, onEnd }: RecordingViewProps): ReactN
   const [summary, setSummary] = useState({ findId: '', isVisible: false });
   const summaryFind = finds?.find(({ id }) => id === summary.findId);
   // Toasts leave the scale bar and Google's attribution visible.
-  useToastOffset(panelHeight - insets.bottom + SIZES.control);
+  useToastOffset(panelHeight - insets.bottom + SIZES.control, SIZES.touchTarget + SPACING.sm);
 
   return (
     <View style={styles.screen}>
