@@ -31,7 +31,7 @@ test('settings and their sheets', async ({ page, phone, t, capture }) => {
 test('a setting that cannot be saved', async ({ page, phone, t, capture }) => {
   await phone.launch('/settings');
   await expect(page.getByText(t('settings.backup.never'))).toBeVisible();
-  await phone.evaluate(({ services }) => void services.sqlite.run('PRAGMA query_only = ON'));
+  await phone.updateSettings({ isStorageFull: true });
   await page.getByRole('switch').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('settings-save-failed');

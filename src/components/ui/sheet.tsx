@@ -78,7 +78,7 @@ function SheetPanel({
         onAccessibilityEscape={onClose}
         style={[
           styles.panel,
-          !isScrollable && styles.fill,
+          !isScrollable && styles.fullHeightPanel,
           !footer && { paddingBottom: insets.bottom },
           panelStyle,
         ]}
@@ -112,6 +112,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
     boxShadow: `0 -1px 0 ${colors.outline}`,
   },
+  fullHeightPanel: { flexGrow: 1, flexBasis: 0 },
   grabber: {
     width: 36,
     height: SPACING.xs,

@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     pointerEvents: 'box-none',
   },
-  texts: { flex: 1, pointerEvents: 'none' },
+  texts: { flex: 1, pointerEvents: 'box-none' },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
 });
