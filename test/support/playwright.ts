@@ -51,9 +51,11 @@ async function listAccessibilityViolations(page: Page) {
 
 /** Waits until images are decoded and two screenshots in a row are equal, or 10 were taken. */
 async function takeStableScreenshot(page: Page) {
-  await page.evaluate(() =>
-    Promise.allSettled([...document.images].map((image) => image.decode())),
-  );
+  await page.evaluate(() => {
+    // A lazy image outside the viewport would never finish decoding.
+    for (const image of document.images) image.loading = 'eager';
+    return Promise.allSettled([...document.images].map((image) => image.decode()));
+  });
   let screenshot = await page.screenshot();
   for (let attempt = 1; attempt < 10; attempt += 1) {
     const previousScreenshot = screenshot;
