@@ -71,6 +71,7 @@ export function FindDetailScreen({
   return (
     <Screen
       kind="hero"
+      title={getLocalName(find.speciesId)}
       actions={<ActionMenu title={t('find.detail.title')} actions={menuActions} />}
       footer={
         <Button

@@ -17,11 +17,13 @@ import { PhotoImage } from './photo-image';
 
 const CAROUSEL_HEIGHT = 340;
 const ICON_HERO_HEIGHT = 250;
-const ICON_SIZE = 176;
+const ICON_SIZE = 140;
+/** The hexadecimal alpha that turns the icon's colour into the tint behind it. */
+const TINT_ALPHA = '59';
 
 export function SpeciesHero({ speciesId }: { speciesId: string }): ReactNode {
   const insets = useSafeAreaInsets();
-  const backgroundColor = SPECIES_ICONS[getSpeciesIconName(speciesId)].color;
+  const backgroundColor = SPECIES_ICONS[getSpeciesIconName(speciesId)].color + TINT_ALPHA;
   return (
     <Hero height={ICON_HERO_HEIGHT}>
       <View style={[styles.iconBackground, { backgroundColor, paddingTop: insets.top }]}>
@@ -50,12 +52,16 @@ export function PhotoHero({
         onSwipeStart={() => (isSwipingRef.current = true)}
         renderPhoto={({ id }, index) => (
           <Touchable
-            aria-label={t('find.photos.open', { number: index + 1 })}
             onPressIn={() => (isSwipingRef.current = false)}
             onPress={() => !isSwipingRef.current && browser.openViewer(index)}
             style={styles.fill}
           >
-            <PhotoImage photoId={id} variant="cover" style={styles.fill} />
+            <PhotoImage
+              photoId={id}
+              variant="cover"
+              label={t('find.photos.open', { number: index + 1 })}
+              style={styles.fill}
+            />
           </Touchable>
         )}
       />

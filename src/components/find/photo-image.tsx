@@ -15,11 +15,18 @@ interface PhotoImageProps {
   photoId: string;
   /** `thumbnail` and `cover` fill the frame. `full` shows the whole photo, sharp enough to zoom. */
   variant?: 'thumbnail' | 'cover' | 'full';
+  /** Read by screen readers. Omit it if the enclosing control has its own. */
+  label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A stored photo, or a placeholder if its file is missing. The enclosing control labels it. */
-export function PhotoImage({ photoId, variant = 'thumbnail', style }: PhotoImageProps): ReactNode {
+/** A stored photo, or a placeholder if its file is missing. */
+export function PhotoImage({
+  photoId,
+  variant = 'thumbnail',
+  label = '',
+  style,
+}: PhotoImageProps): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const styles = useStyles();
@@ -38,7 +45,7 @@ export function PhotoImage({ photoId, variant = 'thumbnail', style }: PhotoImage
   return (
     <View style={[styles.frame, !isFull && styles.filled, style]}>
       <Image
-        accessibilityLabel=""
+        accessibilityLabel={label}
         source={runtime.services.files.getImageSource(getPhotoUri(runtime, photoId))}
         recyclingKey={photoId}
         contentFit={isFull ? 'contain' : 'cover'}

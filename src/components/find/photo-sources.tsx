@@ -36,7 +36,10 @@ const ISSUE_TONES: Record<PhotoIssue, Tone> = {
 
 const PERMISSION_ISSUES: PhotoIssue[] = ['cameraDenied', 'galleryDenied'];
 
-/** The camera and gallery buttons, with the progress and the issues of their last use. */
+/**
+ * The camera and gallery buttons, with the progress and the issues of their last use. Issues go
+ * above the buttons, since what is below them may be off the screen.
+ */
 export function PhotoSources({ controls }: { controls: PhotoBatchControls }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -45,6 +48,18 @@ export function PhotoSources({ controls }: { controls: PhotoBatchControls }): Re
   const settingsAction = { label: t('common.actions.openSettings'), onPress: openSettings };
   return (
     <>
+      {[...new Set(issues)].map((issue) => (
+        <Notice
+          key={issue}
+          tone={ISSUE_TONES[issue]}
+          message={t(`find.photoIssues.${issue}`, {
+            count: issues.filter((other) => other === issue).length,
+            max: MAX_PHOTOS_PER_FIND,
+          })}
+          action={PERMISSION_ISSUES.includes(issue) ? settingsAction : undefined}
+          onDismiss={() => dismissIssue(issue)}
+        />
+      ))}
       {batch?.isRunning && batch.imageCount > 0 ? (
         <BatchProgress batch={batch} />
       ) : (
@@ -64,18 +79,6 @@ export function PhotoSources({ controls }: { controls: PhotoBatchControls }): Re
           ))}
         </TwoColumnGrid>
       )}
-      {[...new Set(issues)].map((issue) => (
-        <Notice
-          key={issue}
-          tone={ISSUE_TONES[issue]}
-          message={t(`find.photoIssues.${issue}`, {
-            count: issues.filter((other) => other === issue).length,
-            max: MAX_PHOTOS_PER_FIND,
-          })}
-          action={PERMISSION_ISSUES.includes(issue) ? settingsAction : undefined}
-          onDismiss={() => dismissIssue(issue)}
-        />
-      ))}
     </>
   );
 }

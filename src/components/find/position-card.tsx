@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AccuracyBadge } from '@/components/recording/accuracy-badge';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
@@ -25,7 +27,6 @@ export function PositionCard({ draft, search }: PositionCardProps): ReactNode {
   const { formatCoordinates, formatDateTime, formatMeters } = useFormatters();
   const { position, observedAt } = draft;
   const isSearching = search.status === 'searching' || search.status === 'noFix';
-  const accuracyM = position?.accuracyM ?? null;
   return (
     <>
       <Card variant="tonal" style={styles.card}>
@@ -34,7 +35,7 @@ export function PositionCard({ draft, search }: PositionCardProps): ReactNode {
             {t('find.position.title')}
           </Text>
           {isSearching && !search.accessProblem && <AccuracyBadge accuracyM={null} />}
-          {!isSearching && accuracyM !== null && <AccuracyBadge accuracyM={accuracyM} />}
+          {!isSearching && position && <PositionBadge position={position} />}
         </View>
         {position && observedAt ? (
           <>
@@ -68,6 +69,15 @@ export function PositionCard({ draft, search }: PositionCardProps): ReactNode {
       {position && hasLowAccuracy(position) && <LowAccuracyNotice position={position} />}
     </>
   );
+}
+
+function PositionBadge({ position }: { position: DraftPosition }): ReactNode {
+  const { t } = useTranslation();
+  // The accuracy of an old fix says nothing about where the user is now.
+  if (position.lastKnownAgeMs !== null) {
+    return <Badge tone="warning" icon={Clock} label={t('find.position.lastKnownBadge')} />;
+  }
+  return position.accuracyM !== null && <AccuracyBadge accuracyM={position.accuracyM} />;
 }
 
 function LowAccuracyNotice({ position }: { position: DraftPosition }): ReactNode {

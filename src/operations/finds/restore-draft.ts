@@ -17,7 +17,9 @@ export async function restoreFindDraft(context: AppContext): Promise<void> {
   const draft = storedFindDraft.read(keyValueStore);
   // An unchanged draft is not worth reopening: its position and time would only be stale.
   const hasContent = draft !== null && (draft.isChanged || draft.findId === photoFindId);
-  setDraft(context, hasContent && !(await isAlreadySaved(context, draft)) ? draft : null);
+  // Set before any await: Android can recreate the screens while a batch still adds to the draft.
+  setDraft(context, hasContent ? draft : null);
+  if (hasContent && (await isAlreadySaved(context, draft))) setDraft(context, null);
   await deleteOrphanPhotos(context);
   if (photoFindId) void addPendingPhotos(context, photoFindId);
 }

@@ -13,6 +13,7 @@ import {
 import { buildTransect } from '../../../../test/support/records';
 import { createTestRuntime, relaunchRuntime } from '../../../../test/support/runtime';
 import { addPhotos } from '../../photos/add-photos';
+import { deleteOrphanPhotos } from '../../photos/photo-files';
 import { discardDraft, getDraft, openDraft, removeDraftPhoto } from '../draft';
 import { saveDraft } from '../save-draft';
 
@@ -67,6 +68,18 @@ describe('openDraft', () => {
       code: 'common.recordNotFound',
     });
   });
+});
+
+it('keeps the draft and its photo in memory if the stored copy cannot be written', async () => {
+  const findId = await openCompleteDraft(runtime);
+  jest.spyOn(runtime.services.keyValueStore, 'setString').mockImplementation((key) => {
+    if (key === 'findDraft') throw new Error('ENOSPC');
+  });
+  await pickPhotos(runtime, findId, 1);
+  await deleteOrphanPhotos(runtime);
+  await saveDraft(runtime, findId);
+  const [photo] = await readPhotos(runtime, findId);
+  expect(await listPhotoFiles(runtime)).toEqual([`${photo.id}.jpg`]);
 });
 
 describe('discarding', () => {
@@ -158,6 +171,18 @@ describe("after the camera's restart of the app", () => {
     const { draft } = await openDraft(runtime, { transectId: null });
     const relaunched = await captureAcrossRestart(draft.findId);
     expect(getDraft(relaunched, draft.findId).addedPhotos).toHaveLength(1);
+  });
+
+  it('loses no photo if only the screens restart, in the same process', async () => {
+    const findId = await openCompleteDraft(runtime);
+    let restart;
+    runtime.stores.find.photoBatch$.onChange(({ value }) => {
+      if (value.completedCount === 1) restart ??= runtime.start();
+    });
+    await pickPhotos(runtime, findId, 3);
+    await restart;
+    expect(getDraft(runtime, findId).addedPhotos).toHaveLength(3);
+    expect(await listPhotoFiles(runtime)).toHaveLength(3);
   });
 
   it('adds the photo to the saved find that it was taken for', async () => {
