@@ -9,7 +9,7 @@ import { toCursorParameters, type PageCursor, type PageRequest } from './paging'
 import { IN_JSON_ARRAY } from './rows';
 import { toTransect, TRANSECT_COLUMNS, type TransectRow } from './transects';
 
-/** A species of a transect, at the position of its first find. */
+/** A species of a transect, at the position of one of its finds. */
 export interface SpeciesPosition extends Coordinate {
   speciesId: string;
 }
@@ -40,8 +40,9 @@ export async function listTransectSummaries(
     [...toCursorParameters(after), limit],
   );
   // In SQLite, min() makes the bare columns lat and lon come from the row that has the minimum.
+  // Ids are random, so the positions spread along the route instead of crowding its start.
   const speciesRows = await connection.query<SpeciesRow>(
-    `SELECT transectId, speciesId, lat, lon, min(observedAtMs), count(*) AS findCount
+    `SELECT transectId, speciesId, lat, lon, min(id), count(*) AS findCount
      FROM finds WHERE transectId ${IN_JSON_ARRAY}
      GROUP BY transectId, speciesId ORDER BY findCount DESC, speciesId`,
     [JSON.stringify(rows.map((row) => row.id))],

@@ -9,6 +9,7 @@ import { SelectField } from '@/components/ui/select-field';
 import { TwoColumnGrid } from '@/components/ui/two-column-grid';
 import { CONDITION_ENUMS } from '@/domain/enums';
 import { MAX_OBSERVER_COUNT, MAX_TEMPERATURE_C, MIN_TEMPERATURE_C } from '@/domain/transect';
+import { getEnumLabel } from '@/i18n/enum-labels';
 
 import { TransectTextField, type TransectFormProps } from './transect-fields';
 
@@ -76,8 +77,10 @@ function ConditionSelect({
 }: TransectFormProps & { name: keyof typeof CONDITION_ENUMS }): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
-  const labels: Record<string, string> = t(`fields.${name}`, { returnObjects: true });
-  const options = CONDITION_ENUMS[name].map((value) => ({ value, label: labels[value] ?? value }));
+  const options = CONDITION_ENUMS[name].map((value) => ({
+    value,
+    label: getEnumLabel(t, name, value),
+  }));
   return (
     <SelectField
       label={t(`fields.label.${name}`)}

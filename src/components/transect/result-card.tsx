@@ -28,7 +28,7 @@ import { useLocalName } from '@/hooks/use-local-name';
 import { createStylesHook } from '@/hooks/use-theme';
 
 import { CATEGORY_COLORS, CountBar } from './count-bar';
-import { formatRate } from './format-rate';
+import { formatRate, NO_VALUE } from './format-rate';
 
 const COLLAPSED_BAR_COUNT = 8;
 
@@ -109,7 +109,13 @@ export function ResultFigures({
   return (
     <View style={styles.figures}>
       {(['total', 'perKm', 'perPersonHour'] as const).map((name) => (
-        <View key={name} accessible style={styles.figure}>
+        <View
+          key={name}
+          accessible
+          role="group"
+          aria-label={`${figures[name] === NO_VALUE ? t('transect.noValue') : figures[name]} ${t(`transect.results.${name}`)}`}
+          style={styles.figure}
+        >
           <Text variant="figure">{figures[name]}</Text>
           <Text variant="caption">{t(`transect.results.${name}`)}</Text>
         </View>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import { SPACING } from '@/constants/theme';
 import { useEffort } from '@/hooks/use-transect-review';
 import type { TransectReview } from '@/operations/review/load-transect-review';
 
+import { ScrolledTitleBar } from './scrolled-title-bar';
 import { OpenTransectFooter, TransectActions } from './transect-actions';
 import { TransectConditions } from './transect-conditions';
 import { TransectHeading } from './transect-heading';
@@ -24,6 +25,9 @@ import { TransectResults } from './transect-results';
 import { TransectStats } from './transect-stats';
 import { TransectVisits } from './transect-visits';
 
+/** Where the title under the lowest hero reaches the floating buttons. */
+const TITLE_BAR_SCROLL_OFFSET = 110;
+
 interface TransectDetailProps {
   review: TransectReview;
   onDelete: () => void;
@@ -31,11 +35,13 @@ interface TransectDetailProps {
 
 export function TransectDetail({ review, onDelete }: TransectDetailProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const { transect, finds } = review;
   const isOpen = transect.status !== 'finished';
   return (
     <Screen
       kind="hero"
+      title={transect.name}
       isScrollable={false}
       actions={<TransectActions transect={transect} onDelete={onDelete} />}
       footer={isOpen && <OpenTransectFooter isPaused={transect.status === 'paused'} />}
@@ -49,7 +55,11 @@ export function TransectDetail({ review, onDelete }: TransectDetailProps): React
         )}
         ListHeaderComponent={<TransectOverview review={review} />}
         bottomPadding={SPACING.lg + (isOpen ? 0 : insets.bottom)}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > TITLE_BAR_SCROLL_OFFSET)
+        }
       />
+      <ScrolledTitleBar title={transect.name} isVisible={isScrolled} />
     </Screen>
   );
 }

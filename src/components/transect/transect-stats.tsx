@@ -87,5 +87,5 @@ function useIndividualsCaption(counts: Counts): string {
       figure: formatNumber(counts[category]),
     }),
   );
-  return `${total}:\n${parts.join(', ')}`;
+  return [`${total}:`, ...parts].join('\n');
 }

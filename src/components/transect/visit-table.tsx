@@ -128,7 +128,7 @@ function TableRow({ columns, name, taxon, formatCell }: TableRowProps): ReactNod
   }));
   const spokenCells = cells.map(
     ({ startedAt, text }) =>
-      `${formatDate(startedAt)}: ${text === NO_VALUE ? t('transect.visits.notRecorded') : text}`,
+      `${formatDate(startedAt)}: ${text === NO_VALUE ? t('transect.noValue') : text}`,
   );
   const spokenLabel = [name, taxon && getScientificName(taxon), ...spokenCells]
     .filter(Boolean)

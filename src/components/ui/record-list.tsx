@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import { SPACING } from '@/constants/theme';
+import { useScreenScroll } from '@/hooks/use-screen-scroll';
 
 /** FlashList would hold the first visible row still, which hides a new record above it. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -15,8 +16,10 @@ export function RecordList<Row extends { id: string }>({
   bottomPadding,
   ...props
 }: RecordListProps<Row>): ReactNode {
+  const handleScroll = useScreenScroll();
   return (
     <FlashList
+      onScroll={handleScroll}
       keyExtractor={(row) => row.id}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       onEndReachedThreshold={2}

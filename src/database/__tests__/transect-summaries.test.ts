@@ -34,14 +34,14 @@ test('pages of transects with equal times neither skip nor repeat one', async ()
   );
 });
 
-test('a summary counts the finds and places each species at its first find', async () => {
+test('a summary counts the finds and places each species at one of its finds', async () => {
   const transect = buildTransect();
   const toad = { transectId: transect.id, speciesId: 'bufo-bufo' };
   const connection = await createConnection(
     [transect],
     [
-      buildFind({ ...toad, lat: 44.2, observedAt: '2026-05-09T08:50:00.000+02:00' }),
-      buildFind({ ...toad, lat: 44.1 }),
+      buildFind({ ...toad, lat: 44.2, id: 'b' }),
+      buildFind({ ...toad, lat: 44.1, id: 'a' }),
       buildFind({ ...toad, speciesId: 'anguis-fragilis', lat: 44.3 }),
     ],
   );

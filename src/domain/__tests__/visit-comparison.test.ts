@@ -1,6 +1,6 @@
 import { buildFind, buildTransect } from '../../../test/support/records';
 import { summarizeFinds } from '../statistics';
-import { getVisitCount, listComparedTaxa } from '../visit-comparison';
+import { getVisitCount, listComparedTaxa, listVisitRates } from '../visit-comparison';
 
 const AGILE_FROG = { speciesId: 'rana-dalmatina', identification: 'certain' } as const;
 const COMMON_TOAD = { speciesId: 'bufo-bufo', identification: 'certain' } as const;
@@ -53,4 +53,14 @@ test.each([
   ['an unknown species was found', [{ speciesId: 'unknown' }], { isCompleteList: true }],
 ])('a missing species has no count when %s', (_description, finds, transectOverrides) => {
   expect(getVisitCount(buildVisit(finds, transectOverrides), AGILE_FROG, 'live')).toBeNull();
+});
+
+test('visits are compared per km, without a rate for one that is too short', () => {
+  const visits = [buildVisit([COMMON_TOAD], { distanceM: 500 }), buildVisit([], { distanceM: 50 })];
+  expect(listVisitRates(visits, 'live')).toEqual({ unit: 'perKm', rates: [2, null] });
+});
+
+test('visits are compared per person-hour when all are too short for a rate per km', () => {
+  const visits = [buildVisit([COMMON_TOAD], { distanceM: 50, observerCount: 2 })];
+  expect(listVisitRates(visits, 'live')).toEqual({ unit: 'perPersonHour', rates: [0.5] });
 });
