@@ -38,12 +38,8 @@ export type ImportProblem = { placemark: PlacemarkLabel } & (
 );
 
 export interface ImportReport extends ImportCounts {
+  newTransects: Transect[];
   problems: ImportProblem[];
-}
-
-export interface ImportSummary extends ImportReport {
-  /** The id of the new transect, if the import added exactly one. */
-  onlyTransectId: string | null;
 }
 
 export function createEmptyReport(): ImportReport {
@@ -54,6 +50,7 @@ export function createEmptyReport(): ImportReport {
     unknownSpeciesCount: 0,
     duplicateCount: 0,
     absentPhotoCount: 0,
+    newTransects: [],
     problems: [],
   };
 }
@@ -68,6 +65,7 @@ export function mergeReports(reports: readonly ImportReport[]): ImportReport {
     unknownSpeciesCount: sumCounts('unknownSpeciesCount'),
     duplicateCount: sumCounts('duplicateCount'),
     absentPhotoCount: sumCounts('absentPhotoCount'),
+    newTransects: reports.flatMap((report) => report.newTransects),
     problems: reports.flatMap((report) => report.problems),
   };
 }

@@ -6,7 +6,6 @@ import {
   type ForeignGroup,
   type ImportCounts,
   type ImportReport,
-  type ImportSummary,
 } from '@/domain/import-report';
 import type { ImportPreview } from '@/operations/import/preview-import';
 
@@ -27,13 +26,13 @@ export interface ImportConfirmation {
   /** What `importTask` would do with the switches as they are. */
   report: ImportReport;
   importTask: Task<[]>;
-  summary: ImportSummary | null;
+  summary: ImportReport | null;
 }
 
 export function useImportConfirmation(preview: ImportPreview): ImportConfirmation {
   const runtime = useRuntime();
   const [confirmations, setConfirmations] = useState<Partial<Record<ForeignGroup, boolean>>>({});
-  const [summary, setSummary] = useState<ImportSummary | null>(null);
+  const [summary, setSummary] = useState<ImportReport | null>(null);
 
   const offers = preview.groups.flatMap(({ group, report }): ForeignOffer[] => {
     if (group === 'own' || !hasNewRecords(report)) return [];

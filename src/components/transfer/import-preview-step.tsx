@@ -19,6 +19,7 @@ import type { ForeignOffer, ImportConfirmation } from '@/hooks/use-import-confir
 
 import { AddedCounts, LeftOutCounts } from './import-counts';
 import { ImportProblems } from './import-problems';
+import { ImportTransects } from './import-transects';
 
 const GROUP_ICONS = {
   herpTracker: { icon: Turtle, iconColor: 'green' },
@@ -76,6 +77,7 @@ export function ImportPreviewStep({
       )}
       <LeftOutCounts report={report} skippedCount={skippedCount} />
       <ImportProblems problems={report.problems} />
+      <ImportTransects transects={report.newTransects} />
     </Screen>
   );
 }

@@ -1,42 +1,31 @@
 import type { TFunction } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
-import { RowGroup } from '@/components/ui/row-group';
-import { SectionHeader } from '@/components/ui/section-header';
 import type { ImportField, ImportProblem } from '@/domain/import-report';
-import { useFormatters } from '@/hooks/use-formatters';
+import { abbreviateText } from '@/formats/kml-import/records';
 
-const PAGE_SIZE = 20;
+import { ImportSection } from './import-section';
 
 export function ImportProblems({ problems }: { problems: readonly ImportProblem[] }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  if (problems.length === 0) return null;
   return (
-    <>
-      <SectionHeader title={t('import.problems.title')} count={formatNumber(problems.length)} />
-      <RowGroup>
-        {problems.slice(0, visibleCount).map((problem, index) => (
+    <ImportSection
+      title={t('import.problems.title')}
+      items={problems}
+      renderRow={(problem, index) => {
+        const { name, ordinal } = problem.placemark;
+        return (
           <Row
             key={index}
             accessible
-            title={problem.placemark.name || t('import.problems.unnamed')}
-            subtitle={`${describeProblem(problem, t)} ${t('import.problems.position', { ordinal: problem.placemark.ordinal })}`}
+            title={abbreviateText(name) || t('import.problems.unnamed')}
+            subtitle={`${describeProblem(problem, t)} ${t('import.problems.position', { ordinal })}`}
           />
-        ))}
-      </RowGroup>
-      {visibleCount < problems.length && (
-        <Button
-          variant="quiet"
-          label={t('import.problems.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
-    </>
+        );
+      }}
+    />
   );
 }
 

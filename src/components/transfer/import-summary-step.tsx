@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import type { ImportSummary } from '@/domain/import-report';
+import type { ImportReport } from '@/domain/import-report';
 import { goBack } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
@@ -14,7 +14,7 @@ import { AddedCounts, LeftOutCounts } from './import-counts';
 import { ImportProblems } from './import-problems';
 
 interface ImportSummaryStepProps {
-  summary: ImportSummary;
+  summary: ImportReport;
   skippedCount: number;
   fileName: string | undefined;
   onChooseFile: () => void;
@@ -28,7 +28,12 @@ export function ImportSummaryStep({
 }: ImportSummaryStepProps): ReactNode {
   const { t } = useTranslation();
   useAnnouncement(t('import.summary.title'));
-  const { onlyTransectId, unknownSpeciesCount, problems } = summary;
+  const { newTransects, unknownSpeciesCount, problems } = summary;
+  const onlyTransectId = newTransects.length === 1 ? newTransects[0]?.id : undefined;
+  const hints = [
+    problems.length > 0 && t('import.summary.problemHint', { count: problems.length }),
+    unknownSpeciesCount > 0 && t('import.summary.unknownSpeciesHint'),
+  ];
   const footer = (
     <>
       {onlyTransectId ? (
@@ -48,7 +53,7 @@ export function ImportSummaryStep({
         icon={Check}
         iconColor="green"
         title={t('import.summary.title')}
-        message={unknownSpeciesCount > 0 ? t('import.summary.unknownSpeciesHint') : undefined}
+        message={hints.filter(Boolean).join(' ')}
       />
       <AddedCounts title={t('import.summary.heading')} counts={summary} />
       <LeftOutCounts report={summary} skippedCount={skippedCount} />

@@ -1,6 +1,6 @@
 import { createRoutePreview } from '@/database/transects';
 import { AppError, toAppError } from '@/domain/app-error';
-import type { ForeignGroup, ImportSummary } from '@/domain/import-report';
+import type { ForeignGroup, ImportReport } from '@/domain/import-report';
 import { splitIntoSegments, type Route } from '@/domain/route';
 import {
   createPhaseMonitor,
@@ -32,7 +32,7 @@ export async function applyImport(
   preview: ImportPreview,
   confirmedGroups: readonly ForeignGroup[],
   options: TaskOptions = {},
-): Promise<ImportSummary> {
+): Promise<ImportReport> {
   const records = selectRecords(preview, confirmedGroups);
   const createPlan = (connection: SqlConnection): Promise<ImportPlan> =>
     planImport(connection, records, preview.getAttachment);

@@ -50,6 +50,7 @@ export async function planImport(
     planFind(plan, known, find);
     if (find.photos.length > 0) planPhotos(plan, known, find, getAttachment);
   }
+  report.newTransects = plan.transects.map(({ transect }) => transect);
   report.transectCount = plan.transects.length;
   report.findCount = plan.finds.length;
   report.photoCount = plan.photos.length;

@@ -2,7 +2,7 @@ import { insertFinds } from '@/database/finds';
 import { insertPhotos } from '@/database/photos';
 import { insertTrackPoints } from '@/database/track-points';
 import { insertTransects, updateRoutePreview } from '@/database/transects';
-import type { ImportProblem, ImportSummary } from '@/domain/import-report';
+import type { ImportProblem, ImportReport } from '@/domain/import-report';
 import { getPhotoPath, type Photo } from '@/domain/photo';
 import type { Route } from '@/domain/route';
 import type { TaskMonitor } from '@/domain/task-monitor';
@@ -29,7 +29,7 @@ export async function writePlan(
   plan: ImportPlan,
   { photosById, routePreviewsById }: PreparedRecords,
   monitor: TaskMonitor,
-): Promise<ImportSummary> {
+): Promise<ImportReport> {
   await insertRecords(connection, plan, routePreviewsById, monitor);
 
   const photos: Photo[] = [];
@@ -47,23 +47,17 @@ export async function writePlan(
   }
   await insertPhotos(connection, photos);
   await monitor.reachCheckpoint(1);
-
-  const [firstTransect, secondTransect] = plan.transects;
-  const onlyTransectId = firstTransect && !secondTransect ? firstTransect.transect.id : null;
-  return { ...plan.report, photoCount: photos.length, problems, onlyTransectId };
+  return { ...plan.report, photoCount: photos.length, problems };
 }
 
 async function insertRecords(
   connection: SqlConnection,
-  { transects, finds }: ImportPlan,
+  { transects, finds, report }: ImportPlan,
   routePreviewsById: ReadonlyMap<string, Route>,
   monitor: TaskMonitor,
 ): Promise<void> {
   const stepCount = transects.length + finds.length / FINDS_PER_BATCH;
-  await insertTransects(
-    connection,
-    transects.map(({ transect }) => transect),
-  );
+  await insertTransects(connection, report.newTransects);
   for (const [index, { transect, points }] of transects.entries()) {
     await monitor.reachCheckpoint(index / stepCount);
     await insertTrackPoints(connection, transect.id, points);
