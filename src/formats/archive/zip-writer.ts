@@ -25,9 +25,11 @@ export async function writeZip(
     await monitor.reachCheckpoint();
   }
   let completedFraction = 0;
-  // streamFiles stays off: Java's ZipInputStream rejects a stored entry with a data descriptor.
+  // Streaming reports progress within an entry, but it adds data descriptors, which Java's
+  // ZipInputStream rejects on a stored entry.
+  const streamFiles = inputs.every(({ compression }) => compression === 'DEFLATE');
   await consumeZipStream(
-    zip.generateInternalStream({ type: 'uint8array' }),
+    zip.generateInternalStream({ type: 'uint8array', streamFiles }),
     (chunk, fraction) => {
       writer.write(chunk);
       completedFraction = Math.max(completedFraction, fraction);
