@@ -42,6 +42,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
       // The system then hands over a copy, which needs no security-scoped access.
       LSSupportsOpeningDocumentsInPlace: false,
       CFBundleDocumentTypes: FILE_TYPES.map(({ extension, typeIdentifier }) => ({
