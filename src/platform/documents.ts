@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 
 import type { DocumentService } from '@/services/files';
 
-import { encodeStorageUri, fileService, getStorageFile } from './files';
+import { encodeStorageUri, getStorageFile } from './files';
 
 /** Android's code, then iOS's. */
 const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
@@ -46,14 +46,6 @@ async function copyWithUnusedName(
   }
 }
 
-/** iOS copies each opened file to Documents/Inbox and never removes it. */
-async function deleteEarlierInboxFiles(openedName: string): Promise<void> {
-  const inboxUri = `${fileService.documentDirectoryUri}Inbox/`;
-  for (const name of await fileService.listDirectory(inboxUri)) {
-    if (name.normalize() !== openedName.normalize()) await fileService.deleteFile(inboxUri + name);
-  }
-}
-
 export const documentService: DocumentService = {
   async pickFiles({ multiple }) {
     // Providers report KML under many MIME types. Android would copy before any size check.
@@ -66,7 +58,6 @@ export const documentService: DocumentService = {
   },
   async describeFile(uri) {
     const { name, size } = new File(uri);
-    await deleteEarlierInboxFiles(name);
     return { uri, name, sizeBytes: size };
   },
   copyToStorage: async ({ uri }, destinationUri) =>
