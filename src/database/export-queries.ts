@@ -12,7 +12,6 @@ import { toTransect, TRANSECT_COLUMNS, type TransectRow } from './transects';
 
 export interface ScopeCounts {
   transectCount: number;
-  trackPointCount: number;
   findCount: number;
   incidentalFindCount: number;
   photoCount: number;
@@ -31,7 +30,6 @@ export async function countScopeRecords(
   const [condition, parameters] = toScopeFilter(scope, 'transectId');
   const subqueries: Record<keyof ScopeCounts, string> = {
     transectCount: `(SELECT id AS transectId FROM transects) WHERE ${condition}`,
-    trackPointCount: `trackPoints WHERE ${condition}`,
     findCount: `finds WHERE ${condition}`,
     incidentalFindCount: `finds WHERE ${condition} AND transectId IS NULL`,
     photoCount: `photos JOIN finds ON finds.id = findId WHERE ${condition}`,
@@ -45,6 +43,21 @@ export async function countScopeRecords(
   );
   // A SELECT without FROM returns exactly one row.
   return counts as ScopeCounts;
+}
+
+/** Returns the mean over at most `limit` transects, since counting reads every point's index entry. */
+export async function sampleMeanTrackPointCount(
+  connection: SqlConnection,
+  scope: ExportScope,
+  limit: number,
+): Promise<number> {
+  const [condition, parameters] = toScopeFilter(scope, 'id');
+  const [row] = await connection.query<{ meanCount: number | null }>(
+    `SELECT avg((SELECT count(*) FROM trackPoints WHERE transectId = sample.id)) AS meanCount
+     FROM (SELECT id FROM transects WHERE ${condition} ORDER BY id LIMIT ?) AS sample`,
+    [...parameters, limit],
+  );
+  return row?.meanCount ?? 0;
 }
 
 /** Returns at most `limit` photo ids. Ids are random, so the lowest are an unbiased sample. */

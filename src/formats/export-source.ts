@@ -15,6 +15,7 @@ export interface GridReference {
 
 interface FindPage {
   finds: readonly (Find & GridReference)[];
+  /** Empty in an export that has neither photos nor their names. */
   photosByFindId: ReadonlyMap<string, readonly Photo[]>;
 }
 

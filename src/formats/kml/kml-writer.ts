@@ -17,7 +17,7 @@ export interface KmlOutput {
   startVolume(): Promise<void>;
   /** `photos` are those that `bytes` refer to, so they belong in the current volume. */
   write(bytes: Uint8Array, photos?: readonly Photo[]): void;
-  /** Returns those of `photos` that go into the archive, and their total size. */
+  /** Returns those of `photos` whose files exist, and their total size. */
   selectPhotos(photos: readonly Photo[]): Promise<{ photos: Photo[]; sizeBytes: number }>;
 }
 

@@ -1,5 +1,6 @@
 import {
   countScopeRecords,
+  sampleMeanTrackPointCount,
   sampleScopePhotoIds,
   type ScopeCounts,
 } from '@/database/export-queries';
@@ -13,10 +14,12 @@ import {
 import type { AppContext } from '../context';
 import { getPhotoUri } from '../storage';
 
-const PHOTO_SAMPLE_SIZE = 30;
+/** Up to this many photos or transects are measured. The rest is extrapolated. */
+const SAMPLE_SIZE = 30;
 
 export interface ScopeSummary extends ScopeCounts {
-  /** Exact for up to `PHOTO_SAMPLE_SIZE` photos, and extrapolated beyond. */
+  /** These two are estimates. See `SAMPLE_SIZE`. */
+  trackPointCount: number;
   photoBytes: number;
 }
 
@@ -42,14 +45,21 @@ export async function summarizeScope(
 ): Promise<ScopeSummary> {
   const { database, services } = context;
   const counts = await database.read((connection) => countScopeRecords(connection, scope));
+  const meanPointCount = await database.read((connection) =>
+    sampleMeanTrackPointCount(connection, scope, SAMPLE_SIZE),
+  );
   const photoIds = await database.read((connection) =>
-    sampleScopePhotoIds(connection, scope, PHOTO_SAMPLE_SIZE),
+    sampleScopePhotoIds(connection, scope, SAMPLE_SIZE),
   );
   const sizes = await Promise.all(
     photoIds.map((id) => services.files.getFileSize(getPhotoUri(context, id))),
   );
   const sampleBytes = sizes.reduce<number>((sum, size) => sum + (size ?? 0), 0);
-  return { ...counts, photoBytes: (sampleBytes * counts.photoCount) / (photoIds.length || 1) };
+  return {
+    ...counts,
+    trackPointCount: meanPointCount * counts.transectCount,
+    photoBytes: (sampleBytes * counts.photoCount) / (photoIds.length || 1),
+  };
 }
 
 /** A CSV has rows for finds only. Every other format also holds a survey without finds. */

@@ -3,16 +3,16 @@ import {
   listScopeTransects,
   listTrackPointsAfter,
   type NumberedTrackPoint,
-  type ScopeCounts,
 } from '@/database/export-queries';
 import { listFindPhotos } from '@/database/photos';
-import type { ExportRequest } from '@/domain/export-options';
+import { isOptionEnabled, type ExportRequest } from '@/domain/export-options';
 import type { Find } from '@/domain/find';
 import type { Photo } from '@/domain/photo';
 import type { TaskMonitor } from '@/domain/task-monitor';
 import type { ExportSource } from '@/formats/export-source';
 
 import type { AppContext } from '../context';
+import type { ScopeSummary } from './export-estimate';
 
 const TRACK_PAGE_SIZE = 1000;
 const FIND_PAGE_SIZE = 100;
@@ -33,10 +33,13 @@ function groupPhotosByFind(photos: readonly Photo[]): Map<string, Photo[]> {
  */
 export async function openExportSource(
   { database }: AppContext,
-  { scope, format }: ExportRequest,
-  counts: ScopeCounts,
+  request: ExportRequest,
+  counts: ScopeSummary,
   monitor: TaskMonitor,
 ): Promise<ExportSource> {
+  const { scope, format } = request;
+  const needsPhotos =
+    counts.photoCount > 0 && (format === 'csv' || isOptionEnabled(request, 'includePhotos'));
   const totalWorkUnits =
     counts.findCount * FIND_WORK_UNITS + (format === 'csv' ? 0 : counts.trackPointCount);
   let completedWorkUnits = 0;
@@ -70,7 +73,9 @@ export async function openExportSource(
       );
       for await (const finds of pages) {
         const findIds = finds.map((find) => find.id);
-        const photos = await database.read((connection) => listFindPhotos(connection, findIds));
+        const photos = needsPhotos
+          ? await database.read((connection) => listFindPhotos(connection, findIds))
+          : [];
         yield { finds, photosByFindId: groupPhotosByFind(photos) };
       }
     },

@@ -1,4 +1,3 @@
-import { isOptionEnabled } from '@/domain/export-options';
 import { getPhotoPath, type Photo } from '@/domain/photo';
 import { createPhaseMonitor } from '@/domain/task-monitor';
 import { getVolumeFileName } from '@/formats/archive/volumes';
@@ -22,7 +21,6 @@ async function writeDocuments(
   job: ExportJob,
 ): Promise<{ volumes: KmlVolume[]; missingPhotoCount: number }> {
   const { files } = job.context.services;
-  const includePhotos = isOptionEnabled(job.request, 'includePhotos');
   const volumes: KmlVolume[] = [];
   let writer: FileWriter | undefined;
   let missingPhotoCount = 0;
@@ -45,7 +43,6 @@ async function writeDocuments(
     },
     async selectPhotos(candidates) {
       const selection = { photos: [] as Photo[], sizeBytes: 0 };
-      if (!includePhotos) return selection;
       for (const photo of candidates) {
         const sizeBytes = await files.getFileSize(getPhotoUri(job.context, photo.id));
         if (sizeBytes === null) {

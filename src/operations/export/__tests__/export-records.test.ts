@@ -2,7 +2,12 @@ import { EXPORT_FORMATS } from '@/domain/export-options';
 
 import { loadDataset } from '../../../../dev/sample-data/datasets';
 import { createRuntimeWithRecords, exportFiles, parseCsv } from '../../../../test/support/exports';
-import { buildFind, buildPhoto, buildTransect } from '../../../../test/support/records';
+import {
+  buildFind,
+  buildPhoto,
+  buildTrackPoint,
+  buildTransect,
+} from '../../../../test/support/records';
 import { createTestRuntime } from '../../../../test/support/runtime';
 import { estimateExportBytes, summarizeScope } from '../export-estimate';
 import { createFileBaseName } from '../export-file-name';
@@ -29,11 +34,17 @@ describe('scope', () => {
   });
 
   test('is summarized with its counts and the size of its photos', async () => {
-    const runtime = await createRuntimeWithRecords({ transects, finds, photos, photoBytes: 500 });
+    const runtime = await createRuntimeWithRecords({
+      transects,
+      points: [buildTrackPoint(), buildTrackPoint(), buildTrackPoint()],
+      finds,
+      photos,
+      photoBytes: 500,
+    });
     const scope = { kind: 'transects', transectIds: [transects[0].id, transects[1].id] } as const;
     expect(await summarizeScope(runtime, scope)).toEqual({
       transectCount: 2,
-      trackPointCount: 0,
+      trackPointCount: 3,
       findCount: 2,
       incidentalFindCount: 0,
       photoCount: 2,
