@@ -19,6 +19,8 @@ export function useRecordingLifecycle(): void {
   }, [runtime, launchPathname]);
 
   useEffect(() => {
+    // iOS can launch the app in the background, with its screens.
+    if (AppState.currentState === 'background') void enterBackground(runtime);
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void enterForeground(runtime);
       if (state === 'background') void enterBackground(runtime);

@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { AppError } from '@/domain/app-error';
 import type { Find } from '@/domain/find';
@@ -16,6 +16,7 @@ import { useRecordQuery } from './use-record-query';
 import { useRuntime } from './use-runtime';
 
 const ACCESS_CHECK_INTERVAL_MS = 5 * MS_PER_SECOND;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface RecordingMap {
   finds: Find[] | undefined;
@@ -35,7 +36,12 @@ export function useRecordingMap(transectId: string): RecordingMap {
   const guideRoute = useGuideRoute(transectId);
   usePositionWatch();
 
+  const lastToggleMsRef = useRef(0);
   const togglePause = useAction(async () => {
+    // Pause and Resume share a button, so the second tap of a double tap would undo the first.
+    const nowMs = runtime.services.clock.getEpochMs();
+    if (Math.abs(nowMs - lastToggleMsRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    lastToggleMsRef.current = nowMs;
     await (isPaused ? resumeTransect(runtime) : pauseTransect(runtime));
     runtime.services.haptics.play('selection');
   });

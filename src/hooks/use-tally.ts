@@ -6,6 +6,7 @@ import { deleteFind } from '@/operations/finds/delete-find';
 import { addTallyFind } from '@/operations/recording/tally';
 
 import { useErrorMessage } from './use-error-message';
+import { useLocalName } from './use-local-name';
 import { useRuntime } from './use-runtime';
 import { useToast } from './use-toast';
 
@@ -13,11 +14,18 @@ import { useToast } from './use-toast';
  * Returns a function that counts one more individual like `template`. It does not use `useAction`,
  * which ignores a tap while the previous one is being saved.
  */
-export function useTally(): (template: Find, description: string) => void {
+export function useTally(): (template: Find) => void {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const getLocalName = useLocalName();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
+
+  function describeFind({ speciesId, dataType }: Find): string {
+    const name = getLocalName(speciesId);
+    if (dataType === 'observation') return name;
+    return `${name}, ${t(`fields.dataType.${dataType}`).toLowerCase()}`;
+  }
 
   function reportFailure(error: unknown): void {
     runtime.services.haptics.play('warning');
@@ -29,7 +37,7 @@ export function useTally(): (template: Find, description: string) => void {
     showToast({ tone: 'info', message: t('recording.tally.removed', { description }) });
   }
 
-  async function countIndividual(template: Find, description: string): Promise<void> {
+  async function countIndividual(template: Find): Promise<void> {
     const findId = await addTallyFind(runtime, template);
     if (findId === null) {
       runtime.services.haptics.play('warning');
@@ -38,6 +46,7 @@ export function useTally(): (template: Find, description: string) => void {
       router.navigate({ pathname: '/find/new', params });
       return;
     }
+    const description = describeFind(template);
     showToast({
       message: t('recording.tally.added', { description }),
       action: {
@@ -47,6 +56,5 @@ export function useTally(): (template: Find, description: string) => void {
     });
   }
 
-  return (template, description) =>
-    void countIndividual(template, description).catch(reportFailure);
+  return (template) => void countIndividual(template).catch(reportFailure);
 }

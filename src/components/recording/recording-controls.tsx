@@ -14,7 +14,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-const CONTROL_SIZE = 68;
+const CONTROL_HEIGHT = 68;
+const SIDE_BUTTON_WIDTH = 62;
 /** Larger side labels would leave no room for "Add find". Their icons carry the meaning too. */
 const MAX_LABEL_FONT_SCALE = 1.3;
 
@@ -82,8 +83,8 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   addButton: { flex: 1, paddingHorizontal: SPACING.xs },
   side: {
-    minWidth: CONTROL_SIZE,
-    minHeight: CONTROL_SIZE,
+    minWidth: SIDE_BUTTON_WIDTH,
+    minHeight: CONTROL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,

@@ -38,7 +38,7 @@ export function TallyChips({ finds }: { finds: readonly Find[] }): ReactNode {
       contentContainerStyle={styles.columns}
     >
       {columns.map((column, index) => (
-        <View key={index} style={styles.column}>
+        <View key={index} style={rowCount === 1 ? styles.singleRow : styles.column}>
           {column.map((tally) => (
             <TallyChip key={tally.key} tally={tally} onPress={countIndividual} />
           ))}
@@ -50,7 +50,7 @@ export function TallyChips({ finds }: { finds: readonly Find[] }): ReactNode {
 
 interface TallyChipProps {
   tally: Tally;
-  onPress: (template: Find, description: string) => void;
+  onPress: (template: Find) => void;
 }
 
 function TallyChip({ tally: { lastFind, individualCount }, onPress }: TallyChipProps): ReactNode {
@@ -64,12 +64,11 @@ function TallyChip({ tally: { lastFind, individualCount }, onPress }: TallyChipP
     stage !== 'unknown' && t(`fields.stage.${stage}`),
     identification !== 'certain' && t(`fields.identification.${identification}`),
   ].filter(Boolean);
-  const description = [name, ...details].join(', ');
   const isDead = DEAD_ANIMAL_DATA_TYPES.includes(dataType);
   return (
     <Touchable
       accessibilityHint={t('recording.tally.hint')}
-      onPress={() => onPress(lastFind, description)}
+      onPress={() => onPress(lastFind)}
       style={[styles.chip, isDead && styles.deadChip, { maxWidth: width - 2 * SPACING.lg }]}
     >
       <SpeciesIcon speciesId={speciesId} size={ICON_SIZE} />
@@ -94,6 +93,7 @@ function TallyChip({ tally: { lastFind, individualCount }, onPress }: TallyChipP
 const useStyles = createStylesHook((colors) => ({
   columns: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   column: { gap: SPACING.sm },
+  singleRow: { flexDirection: 'row' },
   chip: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',

@@ -1,5 +1,6 @@
-import { addInterruption, clearInterruption, getInterruptionMs } from '@/database/interruptions';
+import { clearInterruption, getInterruption, updateInterruption } from '@/database/interruptions';
 import { getOpenTransect, updateTransect } from '@/database/transects';
+import { addGap } from '@/domain/interruption';
 import { toEpochMs } from '@/domain/timestamp';
 import type { Transect } from '@/domain/transect';
 import type { SqlConnection } from '@/services/database';
@@ -16,7 +17,9 @@ export function detectInterruption(context: AppContext, thresholdMs: number): Pr
     const lastPoint = await getLastPosition(connection, transect.id);
     const startMs = Math.max(toEpochMs(transect.resumedAt), lastPoint?.epochMs ?? 0);
     const endMs = context.services.clock.getEpochMs();
-    await addInterruption(connection, transect.id, { startMs, endMs }, thresholdMs);
+    await updateInterruption(connection, transect.id, (interruption) =>
+      addGap(interruption, { startMs, endMs }, thresholdMs),
+    );
   });
 }
 
@@ -45,7 +48,7 @@ export async function deductInterruption(
   connection: SqlConnection,
   { id, activeDurationMs, resumedAt }: Transect,
 ): Promise<void> {
-  const balanceMs = (activeDurationMs ?? 0) - (await getInterruptionMs(connection, id));
+  const balanceMs = (activeDurationMs ?? 0) - (await getInterruption(connection, id)).durationMs;
   await updateTransect(connection, id, {
     activeDurationMs: Math.max(0, balanceMs),
     resumedAt:

@@ -8,13 +8,14 @@ const MAX_REQUEST_INTERVAL_S = 5;
  * rejects: the status change is already saved, so a failure is shown on the map instead.
  */
 export function updateLocationTask(context: AppContext): Promise<void> {
-  const { receiver, hasLocationTaskFailed$ } = context.stores.recording;
+  const { receiver, openTransect$, hasLocationTaskFailed$ } = context.stores.recording;
   return receiver.enqueueTask(async () => {
     try {
       await applyLocationTask(context);
       hasLocationTaskFailed$.set(false);
     } catch {
-      hasLocationTaskFailed$.set(true);
+      // A task that failed to stop is stopped again by its next fix.
+      hasLocationTaskFailed$.set(openTransect$.peek()?.status === 'active');
     }
   });
 }

@@ -1,6 +1,6 @@
 import { ObservableHint } from '@legendapp/state';
 
-import { addInterruption } from '@/database/interruptions';
+import { updateInterruption } from '@/database/interruptions';
 import {
   deleteZeroLengthSegment,
   getLastTrackPoint,
@@ -9,14 +9,10 @@ import {
 import { getOpenTransect, updateTransect } from '@/database/transects';
 import { toAppError } from '@/domain/app-error';
 import type { DeviceFix } from '@/domain/fix';
+import { addStep } from '@/domain/interruption';
 import { EMPTY_LIVE_ROUTE } from '@/domain/live-route';
 import { MS_PER_SECOND, toEpochMs } from '@/domain/timestamp';
-import {
-  filterFixes,
-  MAX_POINT_GAP_MS,
-  type FilteredTrack,
-  type TrackPosition,
-} from '@/domain/track-filter';
+import { filterFixes, type FilteredTrack, type TrackPosition } from '@/domain/track-filter';
 import type { SqlConnection } from '@/services/database';
 
 import { getLocalTimestamp, type AppContext } from '../context';
@@ -80,11 +76,12 @@ async function extendTrack(
   await updateTransect(connection, transect.id, {
     distanceM: transect.distanceM + track.distanceM,
   });
-  let startMs = Math.max(resumedAtMs, lastPoint?.epochMs ?? 0);
-  for (const { epochMs } of track.points) {
-    await addInterruption(connection, transect.id, { startMs, endMs: epochMs }, MAX_POINT_GAP_MS);
-    startMs = epochMs;
-  }
+  const firstStepStartMs = Math.max(resumedAtMs, lastPoint?.epochMs ?? 0);
+  const steps = track.points.map(({ epochMs }, index) => ({
+    startMs: track.points[index - 1]?.epochMs ?? firstStepStartMs,
+    endMs: epochMs,
+  }));
+  await updateInterruption(connection, transect.id, (current) => steps.reduce(addStep, current));
   return track;
 }
 

@@ -1,6 +1,6 @@
 import { batch, ObservableHint } from '@legendapp/state';
 
-import { getInterruptionMs } from '@/database/interruptions';
+import { getInterruption } from '@/database/interruptions';
 import { listRoutePoints } from '@/database/track-points';
 import { getOpenTransect } from '@/database/transects';
 import { EMPTY_LIVE_ROUTE, extendLiveRoute } from '@/domain/live-route';
@@ -25,7 +25,7 @@ export async function loadRecordingState(
     return {
       transect,
       liveRoute: extendLiveRoute(loadedRoute, points),
-      interruptionMs: await getInterruptionMs(connection, transect.id),
+      interruptionMs: (await getInterruption(connection, transect.id)).durationMs,
     };
   });
   batch(() => {

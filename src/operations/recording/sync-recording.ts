@@ -1,5 +1,5 @@
 import { toAppError } from '@/domain/app-error';
-import { MS_PER_MINUTE } from '@/domain/timestamp';
+import { MAX_NORMAL_GAP_MS } from '@/domain/interruption';
 import { MAX_POINT_GAP_MS } from '@/domain/track-filter';
 
 import type { AppContext } from '../context';
@@ -10,9 +10,6 @@ import { updatePositionWatch } from './position';
 import { writePendingFixes } from './record-fixes';
 import { loadRecordingState } from './recording-state';
 
-/** Twice the longest GPS interval: a longer gap at launch means that the process was not running. */
-const LAUNCH_GAP_THRESHOLD_MS = MS_PER_MINUTE;
-
 /** Makes the store and the location task match the database, after a change from elsewhere. */
 export async function syncRecording(context: AppContext): Promise<void> {
   const { recorder } = context.stores.recording;
@@ -22,9 +19,10 @@ export async function syncRecording(context: AppContext): Promise<void> {
 
 /** Reopens the open transect at launch, and restarts its recording if it was active. */
 export function restoreRecording(context: AppContext): Promise<void> {
-  return reconcileRecording(context, LAUNCH_GAP_THRESHOLD_MS);
+  return reconcileRecording(context, MAX_NORMAL_GAP_MS);
 }
 
+/** Catches up with the background. Android starts its foreground service only from here. */
 export function enterForeground(context: AppContext): Promise<void> {
   return reconcileRecording(context, MAX_POINT_GAP_MS);
 }
@@ -40,7 +38,7 @@ async function reconcileRecording(context: AppContext, gapThresholdMs: number): 
   isForeground$.set(true);
   await recorder.enqueueTask(async () => {
     try {
-      if (recorder.pendingFixes.length > 0) await writePendingFixes(context);
+      await writePendingFixes(context);
       await detectInterruption(context, gapThresholdMs);
     } catch (error) {
       // A full disk must not keep the user from their records.

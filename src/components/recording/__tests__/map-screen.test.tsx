@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AppState } from 'react-native';
 
 import { insertFinds } from '@/database/finds';
 import type { Find } from '@/domain/find';
@@ -87,6 +88,13 @@ describe('status', () => {
     expect(screen.getByText('Searching')).toBeOnTheScreen();
   });
 
+  it('stays paused after a double tap on Pause', async () => {
+    const app = await renderMap();
+    await pressButton(app, 'Pause');
+    await pressButton(app, 'Resume');
+    expect((await readTransect(app.runtime, app.transectId)).status).toBe('paused');
+  });
+
   it('says that a weak signal is not recorded', async () => {
     const app = await renderMap();
     await app.emitFix({ accuracyM: 51 });
@@ -142,6 +150,18 @@ describe('tally chips', () => {
 });
 
 describe('rendering', () => {
+  it('records in the background without rendering the map', async () => {
+    const addEventListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+    const app = await renderMap();
+    await act(async () =>
+      addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+    );
+    const renderCount = app.mapProps.length;
+    await app.walk(50);
+    expect(app.mapProps).toHaveLength(renderCount);
+    expect((await readTransect(app.runtime, app.transectId)).distanceM).toBeCloseTo(50, -1);
+  });
+
   it("does not render the map on the clock's tick", async () => {
     const { mapProps, standStill } = await renderMap({});
     await standStill(1);

@@ -52,6 +52,28 @@ it('counts a gap once', async () => {
   expect(getInterruptionMs(await relaunchRuntime(runtime))).toBe(NIGHT_MS);
 });
 
+it('withdraws a gap that late fixes fill', async () => {
+  const { runtime, services } = await createRecordingRuntime();
+  await standStill(services, 1);
+  const fix = services.location.lastKnownFix!;
+  services.clock.advance(10 * MS_PER_MINUTE);
+  await enterForeground(runtime);
+  expect(getInterruptionMs(runtime)).toBe(10 * MS_PER_MINUTE);
+  await runtime.handleFixes(
+    Array.from({ length: 120 }, (_, index) => ({
+      ...fix,
+      epochMs: fix.epochMs + 5000 * (index + 1),
+    })),
+  );
+  expect(getInterruptionMs(runtime)).toBe(0);
+});
+
+it('keeps a short gap at launch when recording restarts', async () => {
+  const { runtime, services } = await relaunchAfterGap(2 * MS_PER_MINUTE);
+  await standStill(services, 10);
+  expect(getInterruptionMs(runtime)).toBe(2 * MS_PER_MINUTE);
+});
+
 it('does not report a pause', async () => {
   const { runtime, services } = await createRecordingRuntime();
   await standStill(services, 1);
