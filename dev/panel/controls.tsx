@@ -1,10 +1,19 @@
 import { useId, useState, type ReactElement, type ReactNode } from 'react';
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+interface SectionProps {
+  title: string;
+  /** Draws attention once, when the section mounts. */
+  isFlashing?: boolean;
+  children: ReactNode;
+}
+
+export function Section({ title, isFlashing, children }: SectionProps): ReactElement {
   return (
     <section>
       <h2>{title}</h2>
-      <div className="card">{children}</div>
+      <div className="card" data-flashing={isFlashing}>
+        {children}
+      </div>
     </section>
   );
 }

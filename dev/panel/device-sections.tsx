@@ -63,9 +63,15 @@ export function ReceiverSection(props: SectionProps): ReactElement {
   );
 }
 
+/** Stands for the system settings, so it flashes each time that the app opens them. */
 export function PermissionSection(props: SectionProps): ReactElement {
+  const { settingsOpenCount } = props.phone;
   return (
-    <Section title="Permissions and system">
+    <Section
+      key={settingsOpenCount}
+      title="Permissions and system"
+      isFlashing={settingsOpenCount > 0}
+    >
       <Setting {...props} name="locationPermission" label="Location" />
       <Setting {...props} name="isLocationEnabled" label="Location services" />
       <Setting {...props} name="isCameraAllowed" label="Camera" />

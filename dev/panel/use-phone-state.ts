@@ -10,18 +10,21 @@ export interface PhoneState {
   settings: DeviceSettings;
   epochMs: number;
   isTaskRunning: boolean;
+  /** How many times the app has opened the system settings. */
+  settingsOpenCount: number;
   galleryUrls: string[];
 }
 
 async function readPhoneState(frame: HTMLIFrameElement | null): Promise<PhoneState | null> {
   const driver = frame?.contentWindow?.previewDriver;
   if (!driver) return null;
-  const { clock, files, location, photos } = driver.services;
+  const { clock, files, location, photos, system } = driver.services;
   return {
     driver,
     settings: driver.getSettings(),
     epochMs: clock.getEpochMs(),
     isTaskRunning: location.backgroundUpdates !== null,
+    settingsOpenCount: system.openedSettings.length,
     galleryUrls: (await photos.listGallery()).map((uri) => files.getImageSource(uri).uri),
   };
 }

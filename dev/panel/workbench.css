@@ -141,6 +141,9 @@
     border-radius: 18px;
     background: var(--card);
   }
+  & .card[data-flashing='true'] {
+    animation: workbench-flash 2.5s ease-in;
+  }
   & .row {
     display: flex;
     align-items: center;
@@ -251,5 +254,11 @@
     & .camera-cutout {
       display: none;
     }
+  }
+}
+
+@keyframes workbench-flash {
+  from {
+    box-shadow: inset 0 0 0 4px var(--accent);
   }
 }

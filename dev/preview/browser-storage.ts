@@ -2,10 +2,11 @@ import { clear, delMany, entries, setMany } from 'idb-keyval';
 import type { Database, SqlJsStatic } from 'sql.js';
 
 import type { FileEntries } from '../fakes/memory-files';
+import { createBlob, readBlob } from './browser-files';
 
 const DATABASE_KEY = 'database';
 const MIN_SAVE_INTERVAL_MS = 250;
-/** A large database is saved less often, so that saving takes at most a tenth of the time. */
+/** A large database is saved less often, so that exporting it blocks a tenth of the time at most. */
 const INTERVAL_PER_SAVE_DURATION = 10;
 
 /** The fake phone's database and files, mirrored to IndexedDB so that they survive a reload. */
@@ -37,8 +38,20 @@ function exportDatabase(sqlJs: SqlJsStatic, sqlite: Database): Uint8Array | null
   }
 }
 
+/** Contents are stored as Blobs, to which IndexedDB's size limit for one value does not apply. */
+function storeEntries(changedEntries: [string, Uint8Array[]][]): Promise<void> {
+  return setMany(changedEntries.map(([key, chunks]) => [key, createBlob(chunks)]));
+}
+
+async function readStoredEntries(): Promise<FileEntries> {
+  const storedEntries: FileEntries = new Map();
+  for (const [key, blob] of await entries<string, Blob>())
+    storedEntries.set(key, [await readBlob(blob)]);
+  return storedEntries;
+}
+
 export async function openBrowserStorage(sqlJs: SqlJsStatic): Promise<BrowserStorage> {
-  const fileEntries: FileEntries = new Map(await entries<string, Uint8Array[]>());
+  const fileEntries: FileEntries = await readStoredEntries();
   const sqlite = new sqlJs.Database(fileEntries.get(DATABASE_KEY)?.[0]);
   fileEntries.delete(DATABASE_KEY);
   const getRevision = (): unknown =>
@@ -60,13 +73,14 @@ export async function openBrowserStorage(sqlJs: SqlJsStatic): Promise<BrowserSto
     }
     savedRevision = getRevision();
     savedLastChunks = listLastChunks();
-    await Promise.all([setMany(changedEntries), delMany(deletedUris)]);
+    await Promise.all([storeEntries(changedEntries), delMany(deletedUris)]);
   }
 
   async function saveRepeatedly(): Promise<void> {
     const startMs = performance.now();
-    await save();
+    const pendingSave = save();
     const intervalMs = (performance.now() - startMs) * INTERVAL_PER_SAVE_DURATION;
+    await pendingSave;
     setTimeout(saveRepeatedly, Math.max(MIN_SAVE_INTERVAL_MS, intervalMs));
   }
 

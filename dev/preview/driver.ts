@@ -1,7 +1,7 @@
-import { insertPhotos } from '@/database/photos';
-import type { Photo } from '@/domain/photo';
 import { insertFinds } from '@/database/finds';
+import { insertPhotos } from '@/database/photos';
 import type { Find } from '@/domain/find';
+import type { Photo } from '@/domain/photo';
 import { writeRecords } from '@/operations/context';
 import type { AppRuntime } from '@/runtime';
 
@@ -35,6 +35,23 @@ declare global {
   }
 }
 
+/** Translates the file's fixes, since the recorder would reject or count a jump to their origin. */
+async function replayFromCurrentPosition(
+  services: BrowserServices,
+  csvText: string,
+): Promise<void> {
+  const { backgroundUpdates, position } = services.location;
+  if (!backgroundUpdates) throw new Error('Start or resume a transect first.');
+  const rows = parseFixRows(csvText);
+  const origin = rows[0] ?? position;
+  const translatedRows = rows.map((row) => ({
+    ...row,
+    lat: row.lat - origin.lat + position.lat,
+    lon: row.lon - origin.lon + position.lon,
+  }));
+  await replayFixes(services, translatedRows);
+}
+
 export function createPreviewDriver(
   services: BrowserServices,
   runtime: AppRuntime,
@@ -48,8 +65,7 @@ export function createPreviewDriver(
     runtime,
     walk: (distanceM, options) => suspendDuring(() => walk(services, distanceM, options)),
     standStill: (durationS) => suspendDuring(() => standStill(services, durationS)),
-    replayFixes: (csvText) =>
-      suspendDuring(async () => replayFixes(services, parseFixRows(csvText))),
+    replayFixes: (csvText) => suspendDuring(() => replayFromCurrentPosition(services, csvText)),
     loadSampleData: () => loadSampleData(runtime),
     loadDataset: (name) => loadDataset(runtime, name),
     insertRecords: ({ surveys = [], finds = [], photos = [] }) =>
