@@ -7,6 +7,8 @@ import {
   type View,
 } from 'react-native';
 
+import type { ScrollHandler } from './use-screen-scroll';
+
 /** Shows the field's border and a line of validation message under the input. */
 const BOTTOM_MARGIN = 40;
 
@@ -21,7 +23,7 @@ type ScrollProps = Pick<
  * Returns the props with which a scroll view reveals its focused input once the keyboard has
  * shrunk it. Android does that by itself; iOS does not.
  */
-export function useFocusedInputScroll(): ScrollProps {
+export function useFocusedInputScroll(onScroll?: ScrollHandler): ScrollProps {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
@@ -43,12 +45,13 @@ export function useFocusedInputScroll(): ScrollProps {
   return {
     ref: scrollViewRef,
     innerViewRef: contentRef as RefObject<View>,
-    scrollEventThrottle: 100,
+    scrollEventThrottle: 16,
     onLayout: ({ nativeEvent }) => {
       viewportRef.current.height = nativeEvent.layout.height;
     },
-    onScroll: ({ nativeEvent }) => {
-      viewportRef.current.top = nativeEvent.contentOffset.y;
+    onScroll: (event) => {
+      viewportRef.current.top = event.nativeEvent.contentOffset.y;
+      onScroll?.(event);
     },
   };
 }

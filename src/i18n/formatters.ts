@@ -137,7 +137,8 @@ function createFormatters(appLocale: Locale): Formatters {
       const unit = BYTE_UNITS.find((candidate) => byteCount >= candidate.byteCount);
       if (!unit) return appendUnit(formatNumber(byteCount), 'B');
       const size = Math.round((10 * byteCount) / unit.byteCount) / 10;
-      return appendUnit(formatNumber(size, Number.isInteger(size) ? 0 : 1), unit.symbol);
+      const fractionDigits = size >= 100 || Number.isInteger(size) ? 0 : 1;
+      return appendUnit(formatNumber(size, fractionDigits), unit.symbol);
     },
     formatAge(ageMs) {
       const dayCount = Math.floor(ageMs / (24 * MS_PER_HOUR));

@@ -31,7 +31,9 @@ test('settings and their sheets', async ({ page, phone, t, capture }) => {
 test('a setting that cannot be saved', async ({ page, phone, t, capture }) => {
   await phone.launch('/settings');
   await expect(page.getByText(t('settings.backup.never'))).toBeVisible();
-  await phone.updateSettings({ isStorageFull: true });
+  await phone.evaluate(({ runtime }) => {
+    runtime.database.write = () => Promise.reject(new Error('database or disk is full'));
+  });
   await page.getByRole('switch').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('settings-save-failed');

@@ -41,6 +41,7 @@ export function FindDetailScreen({
   deleteFind,
 }: FindDetailScreenProps): ReactNode {
   const { t } = useTranslation();
+  const getLocalName = useLocalName();
   const { find, photos, transect } = detail;
   const browser = usePhotoBrowser(photos.length);
   const currentPhoto = photos[browser.index];

@@ -33,13 +33,13 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
           title={t('common.crash.title')}
           message={t('common.crash.message')}
         />
+        <BackupPanel />
         <Card variant="tonal">
           <Text variant="label">{t('common.crash.details')}</Text>
           <Text variant="figureSmall" color="onSurfaceVariant" numberOfLines={4} selectable>
             {String(error)}
           </Text>
         </Card>
-        <BackupPanel />
       </Screen>
     </ScreenHost>
   );

@@ -12,14 +12,13 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  role?: 'checkbox' | 'radio';
 }
 
-export function Chip({ label, isSelected, onPress, role = 'checkbox' }: ChipProps): ReactNode {
+function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selectedChip]}
@@ -55,7 +54,6 @@ export function ChipGroup<Value>({
       {options.map((option) => (
         <Chip
           key={option.label}
-          role="radio"
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

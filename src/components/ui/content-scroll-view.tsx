@@ -3,10 +3,11 @@ import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
+import { useScreenScroll } from '@/hooks/use-screen-scroll';
 
 /** The padded, evenly spaced body of a screen or a sheet. */
 export function ContentScrollView({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
-  const scrollProps = useFocusedInputScroll();
+  const scrollProps = useFocusedInputScroll(useScreenScroll());
   return (
     <ScrollView
       {...scrollProps}

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/theme';
+import { SIZES, SPACING, type TextVariant } from '@/constants/theme';
 
 import { Text } from './text';
 
 interface TitleBarProps {
   title?: string;
   subtitle?: string;
-  isLarge?: boolean;
+  titleVariant?: TextVariant;
   leading?: ReactNode;
   /** The buttons after the title. */
   children?: ReactNode;
@@ -17,7 +17,7 @@ interface TitleBarProps {
 export function TitleBar({
   title,
   subtitle,
-  isLarge,
+  titleVariant = 'title',
   leading,
   children,
 }: TitleBarProps): ReactNode {
@@ -26,7 +26,7 @@ export function TitleBar({
       {leading}
       <View style={styles.texts}>
         {title ? (
-          <Text role="heading" variant={isLarge ? 'largeTitle' : 'title'} numberOfLines={2}>
+          <Text role="heading" variant={titleVariant} numberOfLines={2}>
             {title}
           </Text>
         ) : null}
