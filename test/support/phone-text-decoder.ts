@@ -2,5 +2,5 @@
 // Expo's, which reads only UTF-8. A phone has no Buffer, so the module is loaded without one.
 const nodeBuffer = globalThis.Buffer;
 globalThis.Buffer = undefined;
-require('@exodus/bytes/encoding-lite.js');
+jest.requireActual('@exodus/bytes/encoding-lite.js');
 globalThis.Buffer = nodeBuffer;

@@ -21,6 +21,9 @@ import {
 import type { Placemark } from './placemark';
 import { abbreviateText, collectRecord, InvalidValueError, type RecordSet } from './records';
 
+/** Each point of a MultiGeometry repeats the placemark's text, so a small file can fill memory. */
+const MAX_REPEATED_TEXT_LENGTH = 10_000_000;
+
 const IMAGE_EXTENSION_PATTERN = /\.(?:jpe?g|png|webp|heic)$/i;
 const URL_SCHEME_PATTERN = /^(?:[a-z][a-z\d+.-]*:|\/\/)/i;
 
@@ -31,6 +34,12 @@ export function addForeignFinds(
 ): void {
   const { label, time, points } = placemark;
   const content = describePlacemark(placemark);
+  const textLength = Math.max(content.length, placemark.description.length);
+  if (textLength * (points.length - 1) > MAX_REPEATED_TEXT_LENGTH) {
+    const value = abbreviateText(content);
+    records.problems.push({ kind: 'invalidValue', placemark: label, field: 'notes', value });
+    return;
+  }
   const references = listImageReferences(placemark);
   for (const point of points) {
     collectRecord(records, label, () => {
@@ -111,10 +120,9 @@ function describePlacemark({ label, description, data }: Placemark): string {
 
 /** Returns the local images that the description shows or links, and that data values name. */
 function listImageReferences({ description, data }: Placemark): string[] {
-  const targets = listLinkTargets(description);
-  for (const { value } of data) {
-    targets.push(...(value.includes('<') ? listLinkTargets(value) : [value]));
-  }
+  const targets = listLinkTargets(description).concat(
+    data.flatMap(({ value }) => (value.includes('<') ? listLinkTargets(value) : value)),
+  );
   return targets.filter(
     (target) => IMAGE_EXTENSION_PATTERN.test(target) && !URL_SCHEME_PATTERN.test(target),
   );

@@ -35,6 +35,19 @@ export function indexValues(data: readonly DataEntry[]): OwnValues {
   return values;
 }
 
+export function isOwnFind(values: OwnValues): boolean {
+  return hasMostKeys(values, ['speciesid', 'observedat', 'identification', 'waterbody']);
+}
+
+export function isOwnTransect(values: OwnValues): boolean {
+  return hasMostKeys(values, ['routeid', 'startedat', 'distancem', 'iscompletelist']);
+}
+
+/** Other producers use some of these keys too, and an edited record may have lost one. */
+function hasMostKeys(values: OwnValues, keys: readonly string[]): boolean {
+  return keys.filter((key) => values.get(key)).length >= keys.length - 1;
+}
+
 /** Converts each field's text to its type. An absent or empty value is null. Nothing is validated. */
 export function readFieldValues(
   fields: readonly KmlField[],

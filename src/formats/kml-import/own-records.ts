@@ -46,9 +46,10 @@ export function addOwnTransect(records: RecordSet, placemark: Placemark, values:
 export function addOwnFind(records: RecordSet, placemark: Placemark, values: OwnValues): void {
   const { label, points } = placemark;
   const fields = readFieldValues(FIND_KML_FIELDS, values);
-  const speciesId = String(fields.speciesId).toLowerCase();
+  const speciesName = values.get('speciesid');
+  if (!speciesName) throw new InvalidValueError('speciesId', '');
+  const speciesId = speciesName.toLowerCase();
   const isListed = speciesId === UNKNOWN_SPECIES_ID || getSpecies(speciesId) !== undefined;
-  const speciesName = values.get('speciesid') ?? '';
   const unlistedFields = isListed ? null : getUnlistedSpeciesFields(speciesName, fields.notes);
 
   const find = parseRecord(findSchema, { ...fields, speciesId, ...unlistedFields }, values);

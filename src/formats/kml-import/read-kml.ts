@@ -12,7 +12,7 @@ import {
 } from './herp-tracker';
 import type { ForeignContext } from './new-records';
 import { outlineKml } from './outline';
-import { indexValues } from './own-fields';
+import { indexValues, isOwnFind, isOwnTransect } from './own-fields';
 import { addOwnFind, addOwnTransect } from './own-records';
 import type { Container, Placemark } from './placemark';
 import { parsePlacemarkBatches } from './placemark-batches';
@@ -70,10 +70,9 @@ function addPlacemark(state: ReaderState, placemark: Placemark, context: Foreign
   const { own, herpTracker } = state.groups;
   const values = indexValues(placemark.data);
   const herpRecords = values.get(HERP_RECORDS_KEY);
-  // Two keys each, since other producers also use "id", "speciesId" and "routeId".
-  if (values.get('speciesid') && values.get('observedat')) {
+  if (isOwnFind(values)) {
     collectRecord(own, placemark.label, () => addOwnFind(own, placemark, values));
-  } else if (values.get('routeid') && values.get('startedat')) {
+  } else if (isOwnTransect(values)) {
     collectRecord(own, placemark.label, () => addOwnTransect(own, placemark, values));
   } else if (isHerpRecords(herpRecords)) {
     state.herpDocument ??= placemark.container;

@@ -18,8 +18,8 @@ type ParsedNode = Record<string, ParsedNode[]> & {
 
 const LONG_ELEMENT_LENGTH = 10_000;
 
-/** Matches a CDATA section, a comment, or a long run of plain text between two tags. */
-const LONG_TEXT_PATTERN = /<!\[CDATA\[[^]*?\]\]>|<!--[^]*?-->|>([^<>&"']{256,})(?=<)/g;
+/** Matches a CDATA section, a comment, or plain text between two tags. */
+const TEXT_PATTERN = /<!\[CDATA\[[^]*?\]\]>|<!--[^]*?-->|>([^<>&"']+)(?=<)/g;
 
 const entityDecoder = new EntityDecoder({ namedEntities: ALL_ENTITIES });
 
@@ -45,14 +45,14 @@ export function getLocalName(tagName: string): string {
 
 /** Parses `sources`, each an element that `scanXml` found well-formed, with one parser call. */
 export function parseElements(sources: readonly string[]): XmlElement[] {
-  const xml = sources.map(wrapLongTexts).join('');
+  const xml = sources.map(wrapTextsInCdata).join('');
   return createElement('', parser.parse(xml), undefined).children;
 }
 
 /** XMLParser appends text one character at a time, but takes a CDATA section as one slice. */
-function wrapLongTexts(source: string): string {
+function wrapTextsInCdata(source: string): string {
   if (source.length < LONG_ELEMENT_LENGTH) return source;
-  return source.replace(LONG_TEXT_PATTERN, (match, text?: string) =>
+  return source.replace(TEXT_PATTERN, (match, text?: string) =>
     text === undefined ? match : `><![CDATA[${text}]]>`,
   );
 }

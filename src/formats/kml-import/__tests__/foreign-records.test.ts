@@ -62,6 +62,16 @@ describe('a point', () => {
     expect((await readFind(buildPoint('A\u0001&#xD800;B', TIME_STAMP))).notes).toBe('AB');
   });
 
+  test('that shares some of the app’s keys is still foreign', async () => {
+    const data = ['id', 'speciesId', 'observedAt'].map(
+      (key) => `<Data name="${key}"><value>7</value></Data>`,
+    );
+    const find = await readFind(
+      buildPoint('A', `${TIME_STAMP}<ExtendedData>${data.join('')}</ExtendedData>`),
+    );
+    expect(find.notes).toBe('A\nid: 7\nspeciesId: 7\nobservedAt: 7');
+  });
+
   test('is read with namespace prefixes', async () => {
     const xml = `<kml>${buildPoint('A')}</kml>`.replace(/<(\/?)/g, '<$1kml:');
     expect((await readKmlText(xml)).groups.points.finds).toHaveLength(1);
@@ -162,6 +172,11 @@ describe('a line', () => {
     },
   );
 
+  test('of 20 MB does not overflow the regular expression stack', async () => {
+    const text = `1,2${' '.repeat(20_000_000)}3,4`;
+    expect((await readLines(buildLine('A', text))).transects[0].points).toHaveLength(2);
+  });
+
   test('without coordinates is named as invalid', async () => {
     expect((await readLines(buildLine('A', ''))).problems).toMatchObject([
       { field: 'coordinates' },
@@ -197,6 +212,15 @@ test('a nested MultiGeometry gives one find per point and one segment per line',
   expect(groups.points.finds).toHaveLength(2);
   expect(points.map(({ segment }) => segment)).toEqual([0, 0, 1, 1]);
   expect(transect.distanceM).toBeCloseTo(2224, 0);
+});
+
+test('a MultiGeometry that would repeat more than 10 million characters is named as invalid', async () => {
+  const points = '<Point><coordinates>1,2</coordinates></Point>'.repeat(102);
+  const { finds, problems } = await readPoints(
+    `<Placemark><name>${'a'.repeat(100_000)}</name><MultiGeometry>${points}</MultiGeometry></Placemark>`,
+  );
+  expect(finds).toEqual([]);
+  expect(problems).toMatchObject([{ kind: 'invalidValue', field: 'notes' }]);
 });
 
 test('a MultiTrack pairs times with coordinates and leaves out lost fixes and pauses', async () => {

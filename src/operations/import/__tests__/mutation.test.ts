@@ -1,3 +1,5 @@
+import crypto from 'node:crypto';
+
 import fc from 'fast-check';
 
 import { AppError } from '@/domain/app-error';
@@ -54,9 +56,13 @@ const REPLACEMENTS = [
 const VALUE_PATTERN = /(?<=>)[^<>]+(?=<\/)/g;
 const WORD_PATTERN = /(?<=>[^<>]*)[\w.]+/g;
 
+/** The records get fixed ids, so that a seed always mutates the same bytes. */
 async function createSender() {
   const sender = await createTestRuntime();
+  const ids = fc.sample(fc.uuid({ version: 4 }), RUN_OPTIONS);
+  const randomUUID = jest.spyOn(crypto, 'randomUUID').mockImplementation(() => ids.pop());
   await storeSurvey(sender, { photoBytes: 50 });
+  randomUUID.mockRestore();
   return sender;
 }
 

@@ -110,6 +110,8 @@ describe('an edited file', () => {
     ['abundance', '2.5'],
     ['stage', 'imago'],
     ['lat', '95'],
+    ['speciesId', ''],
+    ['observedAt', ''],
     ['observedAt', '2026-02-30T08:10:00.000+02:00'],
     ['transectId', '../../x'],
   ])('with %s "%s" names the find and imports the rest', async (field, value) => {
