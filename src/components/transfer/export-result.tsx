@@ -1,18 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { isOptionEnabled } from '@/domain/export-options';
 import { goBack } from '@/hooks/navigation';
 import type { ExportFlow } from '@/hooks/use-export';
 import type { ExportResult } from '@/operations/export/export-records';
 
-import { FORMAT_ICONS } from './export-formats';
 import { TransferFileList } from './transfer-file-list';
 
 interface ExportResultProps {
@@ -23,15 +20,12 @@ interface ExportResultProps {
 export function ExportResultFiles({ flow, result }: ExportResultProps): ReactNode {
   const { t } = useTranslation();
   const { files, missingPhotoCount } = result;
-  const { request } = flow.form;
-  const heading = flow.isSaved
-    ? ({ icon: Check, iconColor: 'green', title: t('export.savedTitle') } as const)
-    : { ...FORMAT_ICONS[request.format], title: t('export.readyTitle') };
-  const isGeneralized = isOptionEnabled(request, 'hideExactLocations');
+  const isGeneralized = isOptionEnabled(flow.form.request, 'hideExactLocations');
   return (
     <>
-      <EmptyState
-        {...heading}
+      <Notice
+        tone="success"
+        title={t(flow.isSaved ? 'export.savedTitle' : 'export.readyTitle')}
         message={t(isGeneralized ? 'export.locationsHidden' : 'export.locationsExact')}
       />
       <ErrorNotice error={flow.saveError} />

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryFallback } from '@/components/ui/query-states';
 import { RouteSheet } from '@/components/ui/sheet';
+import { isOptionEnabled } from '@/domain/export-options';
 import { goBack } from '@/hooks/navigation';
 import type { ExportFlow } from '@/hooks/use-export';
 import type { ScopeSummary } from '@/operations/export/export-estimate';
@@ -26,7 +27,8 @@ function formatCounts(
     t('common.counts.finds', { count: findCount }),
   ];
   if (photoCount > 0) counts.push(t('common.counts.photos', { count: photoCount }));
-  return counts.join(' · ');
+  // No-break spaces keep each number on the line of its noun.
+  return counts.map((count) => count.replaceAll(' ', '\u00a0')).join(' · ');
 }
 
 export function ExportSheet({ flow }: { flow: ExportFlow }): ReactNode {
@@ -66,8 +68,14 @@ export function ExportSheet({ flow }: { flow: ExportFlow }): ReactNode {
     );
   }
   if (result) {
+    const hasPhotos = isOptionEnabled(form.request, 'includePhotos');
+    const photoCount = hasPhotos ? summary.photoCount - result.missingPhotoCount : 0;
     return (
-      <RouteSheet {...heading} footer={<ExportResultButtons flow={flow} result={result} />}>
+      <RouteSheet
+        title={title}
+        subtitle={formatCounts(t, { ...summary, photoCount })}
+        footer={<ExportResultButtons flow={flow} result={result} />}
+      >
         <ExportResultFiles flow={flow} result={result} />
       </RouteSheet>
     );
