@@ -46,7 +46,7 @@ test('filled tabs', async ({ page, phone, t, capture }) => {
 test('transect results', async ({ page, phone, capture }) => {
   await phone.launch('/', { hasSampleData: true });
   await openTransect(page, phone, SAMPLE_SURVEYS.latestVisit.transect);
-  await captureScrolling(page, capture, 'transect-detail', 5);
+  await captureScrolling(page, capture, 'transect-detail', 4);
   await openTransect(page, phone, SAMPLE_SURVEYS.road.transect);
   await captureScrolling(page, capture, 'transect-roadkill', 2);
   await openTransect(page, phone, SAMPLE_SURVEYS.withoutFinds.transect);
@@ -68,9 +68,7 @@ test('transect actions', async ({ page, phone, t, capture }) => {
   await page.getByRole('button', { name: t('common.actions.edit'), exact: true }).click();
   await capture('transect-edit');
   await page.getByRole('textbox', { name: t('fields.label.name') }).fill('');
-  await page
-    .getByRole('textbox', { name: t('transect.conditions.observers'), exact: true })
-    .fill('0');
+  await page.getByRole('textbox', { name: t('fields.label.observerCount'), exact: true }).fill('0');
   await page.getByRole('textbox', { name: t('transect.form.airTemperatureC') }).fill('99');
   await page.getByRole('button', { name: t('common.actions.save') }).click();
   await capture('transect-edit-invalid');

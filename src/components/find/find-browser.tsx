@@ -18,11 +18,11 @@ import { FindSearchResults } from './find-search-results';
 
 /** One species of each subgroup, for the empty state's picture. */
 const PICTURED_SPECIES = [
-  { speciesId: 'emys-orbicularis', size: 40 },
-  { speciesId: 'salamandra-salamandra', size: 56 },
-  { speciesId: 'bombina-variegata', size: 80 },
-  { speciesId: 'lacerta-viridis', size: 56 },
-  { speciesId: 'natrix-natrix', size: 40 },
+  { speciesId: 'emys-orbicularis', size: 36 },
+  { speciesId: 'salamandra-salamandra', size: 48 },
+  { speciesId: 'bombina-variegata', size: 72 },
+  { speciesId: 'lacerta-viridis', size: 48 },
+  { speciesId: 'natrix-natrix', size: 36 },
 ];
 
 function addIncidentalFind(): void {

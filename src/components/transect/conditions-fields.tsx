@@ -22,18 +22,18 @@ export function ConditionsFields({ control }: TransectFormProps): ReactNode {
   const { field: completeList } = useController({ control, name: 'isCompleteList' });
   return (
     <>
+      <TransectTextField
+        control={control}
+        name="observerCount"
+        label={t('fields.label.observerCount')}
+        invalidMessage={t('transect.form.observerCountInvalid', { max: MAX_OBSERVER_COUNT })}
+        keyboardType="number-pad"
+        enterKeyHint="done"
+      />
       <TwoColumnGrid>
-        <ConditionSelect control={control} name="protocol" />
-        <TransectTextField
-          control={control}
-          name="observerCount"
-          label={t('transect.conditions.observers')}
-          invalidMessage={t('transect.form.observerCountInvalid', { max: MAX_OBSERVER_COUNT })}
-          keyboardType="number-pad"
-          enterKeyHint="done"
-        />
         <TemperatureField control={control} name="airTemperatureC" />
         <TemperatureField control={control} name="waterTemperatureC" />
+        <ConditionSelect control={control} name="protocol" />
         <ConditionSelect control={control} name="cloud" />
         <ConditionSelect control={control} name="wind" />
         <ConditionSelect control={control} name="rain" />

@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { ILLUSTRATION_COLORS, type IllustrationColors } from '@/constants/illustration';
 import { useTheme } from '@/hooks/use-theme';
+
+const MAX_HEIGHT = 240;
+const MIN_HEIGHT = 96;
+/** The bars, text and buttons that share the screen with the picture. */
+const RESERVED_HEIGHT = 510;
 
 interface PartProps {
   colors: IllustrationColors;
@@ -12,8 +17,10 @@ interface PartProps {
 /** A yellow-bellied toad on a stone in a pond, beside a trace that leads to a map pin. */
 export function SurveyIllustration(): ReactElement {
   const colors = ILLUSTRATION_COLORS[useTheme().scheme];
+  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const height = Math.max(MIN_HEIGHT, Math.min(MAX_HEIGHT, freeHeight));
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={{ height, aspectRatio: 4 / 3, maxWidth: '100%' }}>
       <Svg width="100%" height="100%" viewBox="0 0 320 240">
         <Defs>
           <ClipPath id="scene">
@@ -120,7 +127,3 @@ function Toad({ colors }: PartProps): ReactElement {
     </G>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 320, aspectRatio: 4 / 3 },
-});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,6 @@ import { SPACING } from '@/constants/theme';
 import { useEffort } from '@/hooks/use-transect-review';
 import type { TransectReview } from '@/operations/review/load-transect-review';
 
-import { ScrolledTitleBar } from './scrolled-title-bar';
 import { OpenTransectFooter, TransectActions } from './transect-actions';
 import { TransectConditions } from './transect-conditions';
 import { TransectHeading } from './transect-heading';
@@ -25,9 +24,6 @@ import { TransectResults } from './transect-results';
 import { TransectStats } from './transect-stats';
 import { TransectVisits } from './transect-visits';
 
-/** Where the title under the lowest hero reaches the floating buttons. */
-const TITLE_BAR_SCROLL_OFFSET = 110;
-
 interface TransectDetailProps {
   review: TransectReview;
   onDelete: () => void;
@@ -35,7 +31,6 @@ interface TransectDetailProps {
 
 export function TransectDetail({ review, onDelete }: TransectDetailProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const [isScrolled, setIsScrolled] = useState(false);
   const { transect, finds } = review;
   const isOpen = transect.status !== 'finished';
   return (
@@ -55,11 +50,7 @@ export function TransectDetail({ review, onDelete }: TransectDetailProps): React
         )}
         ListHeaderComponent={<TransectOverview review={review} />}
         bottomPadding={SPACING.lg + (isOpen ? 0 : insets.bottom)}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > TITLE_BAR_SCROLL_OFFSET)
-        }
       />
-      <ScrolledTitleBar title={transect.name} isVisible={isScrolled} />
     </Screen>
   );
 }

@@ -20,11 +20,13 @@ export function TransectStats({
   effort: Effort;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatKilometers, formatDuration, formatNumber } = useFormatters();
+  const { formatKilometers, formatDuration, formatElapsedTime, formatNumber } = useFormatters();
   const { transect, results, segmentCount, finds } = review;
   const pausedDurationMs = getPausedDurationMs(transect) ?? 0;
   // Fixes do not reload the review, so only a finished transect's segment count is current.
   const hasSegmentCount = transect.status === 'finished' && segmentCount > 0;
+  // The effort of a running recording is refreshed too rarely to show its seconds.
+  const formatActiveTime = transect.status === 'active' ? formatDuration : formatElapsedTime;
   const speciesNotes = [
     transect.isCompleteList && t('transect.stats.completeList'),
     results.taxa.some(({ speciesId }) => speciesId === UNKNOWN_SPECIES_ID) &&
@@ -50,7 +52,7 @@ export function TransectStats({
       ) : (
         <StatBox
           label={t('fields.label.activeDurationMs')}
-          value={formatDuration(effort.activeDurationMs)}
+          value={formatActiveTime(effort.activeDurationMs)}
           caption={
             pausedDurationMs >= MS_PER_MINUTE
               ? t('transect.stats.paused', { duration: formatDuration(pausedDurationMs) })
