@@ -13,6 +13,7 @@ import { createFakeRuntime } from './fakes/services';
 import { Workbench } from './panel/workbench';
 import { createBrowserServices } from './preview/browser-services';
 import { openBrowserStorage } from './preview/browser-storage';
+import { keepCoveredScreensLaidOut } from './preview/covered-screens';
 import { PHONE_WINDOW_NAME } from './preview/device-settings';
 import { createPreviewDriver } from './preview/driver';
 import { loadSystemFont } from './preview/system-font';
@@ -32,6 +33,7 @@ async function createPreviewRuntime(): Promise<AppRuntime> {
 
 // The workbench loads this same page in a phone-sized frame, where it runs the app.
 if (window.name === PHONE_WINDOW_NAME) {
+  keepCoveredScreensLaidOut();
   const runtimePromise = createPreviewRuntime();
   registerRootComponent((): ReactElement => <App runtime={use(runtimePromise)} />);
 } else {
