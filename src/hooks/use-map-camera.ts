@@ -1,9 +1,11 @@
 import { useState } from 'react';
 
+import { SIZES } from '@/constants/theme';
 import type { Coordinate } from '@/domain/geodesy';
 import {
   fitCamera,
   getScreenDistance,
+  panCamera,
   SURVEY_ZOOM,
   type Camera,
   type MapFrame,
@@ -26,7 +28,7 @@ interface MapCameraOptions {
   routes: readonly Route[];
   finds: readonly Coordinate[];
   position: Coordinate | null;
-  canFollow: boolean;
+  isInteractive: boolean;
 }
 
 export interface MapCamera {
@@ -44,16 +46,23 @@ function centerOn({ lat, lon }: Coordinate, zoom: number): Camera {
   return { lat, lon, zoom };
 }
 
-function fitContent({ frame, routes, finds, position }: MapCameraOptions): Camera {
+function fitContent({ frame, routes, finds, position, isInteractive }: MapCameraOptions): Camera {
   const coordinates = [...routes.flat(2), ...finds, ...(position ? [position] : [])];
-  return fitCamera(coordinates, frame, FIT_MARGIN);
+  // The content stays clear of the buttons along the right edge.
+  const controlsWidth = isInteractive ? SIZES.touchTarget : 0;
+  const camera = fitCamera(
+    coordinates,
+    { ...frame, width: frame.width - controlsWidth },
+    FIT_MARGIN,
+  );
+  return panCamera(camera, { x: -controlsWidth / 2, y: 0 });
 }
 
 /** The camera follows the position, fits the content, or stays where the user put it. */
 export function useMapCamera(options: MapCameraOptions): MapCamera {
-  const { position, canFollow } = options;
+  const { position, isInteractive } = options;
   const [state, setState] = useState<CameraState>({ isFollowing: true, camera: null });
-  const followed = canFollow && state.isFollowing ? position : null;
+  const followed = isInteractive && state.isFollowing ? position : null;
 
   if (followed && (!state.camera || getScreenDistance(state.camera, followed) > FOLLOW_THRESHOLD)) {
     setState({ isFollowing: true, camera: centerOn(followed, state.camera?.zoom ?? SURVEY_ZOOM) });

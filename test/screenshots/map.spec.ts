@@ -37,11 +37,12 @@ test('finds at one spot, and tiles that never load', async ({ page, phone, t, ca
   await page.getByRole('button', { name: transect.name }).click();
   await page.getByRole('button', { name: t('transect.actions.enlargeMap') }).click();
 
-  await expect(page.getByText(t('map.tilesUnavailable'))).toBeVisible({
+  const layerButton = page.getByRole('button', { name: t('map.tilesUnavailable') });
+  await expect(layerButton).toBeVisible({
     timeout: 2 * TILE_TIMEOUT_MS,
   });
   await capture('map-tiles-unavailable');
-  await page.getByRole('button', { name: t('map.baseMap') }).click();
+  await layerButton.click();
   await capture('map-layers');
   await page.getByRole('button', { name: t('common.actions.close') }).click();
   await page.getByRole('button', { name: t('common.counts.finds', { count: 3 }) }).click();

@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +14,8 @@ export function LayerButton({ baseMap }: { baseMap: BaseMap }): ReactNode {
     <>
       <IconButton
         variant="floating"
-        icon={Layers}
-        label={t('map.baseMap')}
+        icon={baseMap.hasTimedOut ? CloudOff : Layers}
+        label={t(baseMap.hasTimedOut ? 'map.tilesUnavailable' : 'map.baseMap')}
         onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet

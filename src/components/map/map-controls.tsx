@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Minus from 'lucide-react-native/icons/minus';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/theme';
 import { MAX_ZOOM, MIN_ZOOM, zoomCamera, type EdgePadding } from '@/domain/map-camera';
@@ -39,8 +37,7 @@ export function MapControls({
   return (
     <View style={[styles.controls, padding, !baseMap.isGridVisible && styles.aboveAttribution]}>
       <View style={styles.legend}>
-        {baseMap.hasTimedOut && <Badge icon={CloudOff} label={t('map.tilesUnavailable')} />}
-        <ScaleBar camera={camera} />
+        <ScaleBar camera={camera} hasBackground={!baseMap.isGridVisible} />
       </View>
       <View style={styles.buttons}>
         <View style={styles.buttonGroup}>
@@ -82,10 +79,7 @@ const styles = StyleSheet.create({
   },
   aboveAttribution: { paddingBottom: SPACING.md + ATTRIBUTION_HEIGHT },
   legend: {
-    flex: 1.5,
-    alignItems: 'flex-start',
-    justifyContent: 'flex-end',
-    gap: SPACING.sm,
+    alignSelf: 'flex-end',
     pointerEvents: 'none',
   },
   // On a short screen the two groups wrap into two columns.

@@ -12,7 +12,13 @@ import { createStylesHook } from '@/hooks/use-theme';
 const METRES_PER_KILOMETRE = 1000;
 const LINE_WIDTH = 2;
 
-export function ScaleBar({ camera }: { camera: Camera }): ReactNode {
+interface ScaleBarProps {
+  camera: Camera;
+  /** Keeps the text legible over imagery. */
+  hasBackground: boolean;
+}
+
+export function ScaleBar({ camera, hasBackground }: ScaleBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatKilometers, formatMeters } = useFormatters();
@@ -20,7 +26,12 @@ export function ScaleBar({ camera }: { camera: Camera }): ReactNode {
   const distance =
     distanceM < METRES_PER_KILOMETRE ? formatMeters(distanceM) : formatKilometers(distanceM, 0);
   return (
-    <View accessible role="img" aria-label={t('map.scale', { distance })} style={styles.plate}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('map.scale', { distance })}
+      style={[styles.scale, hasBackground && styles.background]}
+    >
       <Text variant="figureSmall" color="onSurfaceVariant">
         {distance}
       </Text>
@@ -30,13 +41,8 @@ export function ScaleBar({ camera }: { camera: Camera }): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  // Invisible on the grid's background, and keeps the text legible over a trace or imagery.
-  plate: {
-    alignItems: 'center',
-    padding: SPACING.xs,
-    borderRadius: SPACING.sm,
-    backgroundColor: colors.mapBackground,
-  },
+  scale: { alignItems: 'center', padding: SPACING.xs },
+  background: { borderRadius: SPACING.sm, backgroundColor: colors.surface },
   bar: {
     height: SPACING.sm,
     marginTop: -SPACING.xs,

@@ -64,7 +64,7 @@ export function SurveyMap({
     routes: [drawnRoute, drawnGuideRoute],
     finds,
     position,
-    canFollow: isInteractive,
+    isInteractive,
   });
   const { camera, moveCamera } = mapCamera;
   const { zoom } = camera;

@@ -78,7 +78,7 @@ async function renderMap(TileMapView, initialProps = {}) {
 }
 
 async function selectLayer(map, name: string) {
-  await map.press('Base map');
+  await map.press(/^Base map/);
   await map.press(name, 'radio');
 }
 
@@ -106,7 +106,7 @@ describe('the base map', () => {
     await renderMap(OfflineMapView);
     await advanceTime(TILE_TIMEOUT_MS);
     expect(screen.queryByTestId('fake-map', HIDDEN)).toBeNull();
-    expect(screen.getByText('Base map unavailable')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Base map unavailable' })).toBeVisible();
   });
 
   test('loads again when a layer is chosen after a timeout', async () => {
