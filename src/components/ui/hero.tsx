@@ -17,12 +17,15 @@ interface HeroProps {
 
 /** A picture that reaches the screen's edges from inside padded content, and fades into the page. */
 export function Hero({ height, children }: HeroProps): ReactNode {
-  const { colors } = useTheme();
+  const { background } = useTheme().colors;
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.hero, { height: height + insets.top }]}>
       {children}
-      <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
+      <LinearGradient
+        colors={[`${background}00`, `${background}40`, `${background}D0`, background]}
+        style={styles.fade}
+      />
     </View>
   );
 }

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 
 import { Card } from './card';
 import { Text } from './text';
 
-/** The longest value that fits half of a 320 dp screen at the full figure size. */
-const MAX_LARGE_VALUE_LENGTH = 9;
+/** The advance of one monospaced character at the full figure size. */
+const CHARACTER_WIDTH = 0.6 * TYPOGRAPHY.figure.fontSize;
+/** What the screen's margin, the gap and the box's padding take from half of the screen. */
+const HORIZONTAL_SPACING = 2 * SPACING.xl;
 
 interface StatBoxProps {
   label: string;
@@ -16,7 +18,8 @@ interface StatBoxProps {
 }
 
 export function StatBox({ label, value, caption }: StatBoxProps): ReactNode {
-  const isLong = String(value).length > MAX_LARGE_VALUE_LENGTH;
+  const { width } = useWindowDimensions();
+  const isLong = String(value).length * CHARACTER_WIDTH > width / 2 - HORIZONTAL_SPACING;
   return (
     <Card accessible style={styles.box}>
       <Text variant="label">{label}</Text>
