@@ -20,16 +20,16 @@ export function listFindPhotos(
   );
 }
 
-/** Returns those of `paths` that are the file of no photo. */
-export async function listUnreferencedPhotoPaths(
+/** Returns those of `photoIds` that have no row. */
+export async function listPhotoIdsWithoutRow(
   connection: SqlConnection,
-  paths: readonly string[],
+  photoIds: readonly string[],
 ): Promise<string[]> {
-  const rows = await connection.query<{ path: string }>(
-    'SELECT value AS path FROM json_each(?) EXCEPT SELECT fileUri FROM photos',
-    [JSON.stringify(paths)],
+  const rows = await connection.query<{ value: string }>(
+    'SELECT value FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM photos WHERE photos.id = value)',
+    [JSON.stringify(photoIds)],
   );
-  return rows.map(({ path }) => path);
+  return rows.map(({ value }) => value);
 }
 
 export async function deletePhotoRows(

@@ -30,9 +30,9 @@ export function useDraftRequest(request: DraftRequest): DraftRequestState {
   const open = useAction(
     async (target: DraftRequest, discardedFindId?: string) => {
       if (discardedFindId) await discardDraft(runtime, discardedFindId);
-      const { draft, isRequested } = await openDraft(runtime, target);
+      const { draft, origin } = await openDraft(runtime, target);
       const records = await loadFindFormRecords(runtime, draft.findId, draft.transectId);
-      setOpened({ draft, isRequested, records });
+      setOpened({ draft, origin, records });
     },
     { errorDisplay: 'inline' },
   );

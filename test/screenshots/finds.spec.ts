@@ -24,6 +24,12 @@ async function scrollToNotes(page: Page, t: TFunction) {
   await page.getByLabel(t('fields.label.notes')).scrollIntoViewIfNeeded();
 }
 
+async function scrollToPhotos(page: Page, t: TFunction) {
+  await getButton(page, t('find.photos.camera')).evaluate((button) =>
+    button.scrollIntoView({ block: 'end' }),
+  );
+}
+
 test('species picker', async ({ page, phone, t, capture }) => {
   await phone.launch('/find/new', { hasSampleData: true });
   await expect(page.getByText(t('find.species.recent'))).toBeVisible();
@@ -91,9 +97,10 @@ test('find form without a good position', async ({ page, phone, t, capture }) =>
   await expect(page.getByText(t('find.saveStatus.lowAccuracy'))).toBeVisible();
   await scrollToNotes(page, t);
   await capture('find-form-low-accuracy');
+});
 
-  await phone.updateSettings({ locationPermission: 'denied' });
-  await phone.relaunch('/find/new?speciesId=vipera-ammodytes');
+test('find form with location denied', async ({ page, phone, t, capture }) => {
+  await phone.launch('/find/new?speciesId=vipera-ammodytes', { locationPermission: 'denied' });
   await expect(getButton(page, t('common.actions.openSettings'))).toBeVisible();
   await capture('find-form-location-denied');
 });
@@ -116,12 +123,12 @@ test('photo states', async ({ page, phone, t, capture }) => {
     isGalleryAllowed: false,
   });
   await getButton(page, t('find.photos.camera')).click();
-  await scrollToNotes(page, t);
+  await scrollToPhotos(page, t);
   await capture('find-photos-camera-denied');
 
   await phone.updateSettings({ isCameraAllowed: true });
   await takePhoto(page, t, 1);
-  await scrollToNotes(page, t);
+  await scrollToPhotos(page, t);
   await capture('find-photos-gallery-denied');
 
   await phone.updateSettings({ isGalleryAllowed: true });
@@ -133,7 +140,7 @@ test('photo states', async ({ page, phone, t, capture }) => {
   });
   await getButton(page, t('find.photos.picker')).click();
   await expect(page.getByText(t('find.photoIssues.unreadable', { count: 1 }))).toBeAttached();
-  await scrollToNotes(page, t);
+  await scrollToPhotos(page, t);
   await capture('find-photos-failures');
 
   await phone.evaluate(async ({ services: { photos } }) => {

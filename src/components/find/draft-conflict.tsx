@@ -48,7 +48,7 @@ export function DraftConflict({ draft, onContinue, onDiscard }: DraftConflictPro
           <Row
             leading={<SpeciesIcon speciesId={speciesId} />}
             title={speciesId ? getLocalName(speciesId) : t('find.conflict.noSpecies')}
-            subtitle={facts.filter(Boolean).join(' · ') || undefined}
+            subtitle={facts.filter(Boolean).join('\n') || undefined}
           />
         </RowGroup>
       </EmptyState>

@@ -20,8 +20,10 @@ export function FindFormScreen({ request }: { request: DraftRequest }): ReactNod
       </Screen>
     );
   }
-  const { draft, isRequested, records } = opened;
-  if (isRequested) return <FindForm initialDraft={draft} records={records} />;
+  const { draft, origin, records } = opened;
+  if (origin !== 'conflict') {
+    return <FindForm initialDraft={draft} records={records} isRestored={origin === 'continued'} />;
+  }
   return (
     <DraftConflict
       draft={draft}

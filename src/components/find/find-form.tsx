@@ -19,13 +19,14 @@ import { TaxonField } from './taxon-field';
 interface FindFormProps {
   initialDraft: FindDraft;
   records: FindFormRecords;
+  /** The draft was begun earlier, before a kill or in another form. */
+  isRestored: boolean;
 }
 
-export function FindForm({ initialDraft, records }: FindFormProps): ReactNode {
+export function FindForm({ initialDraft, records, isRestored }: FindFormProps): ReactNode {
   const { t } = useTranslation();
   const form = useFindForm(initialDraft);
   const { draft, control, search } = form;
-  const isRestored = initialDraft.isChanged;
   return (
     <Screen
       kind="form"

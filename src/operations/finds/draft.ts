@@ -8,7 +8,6 @@ import {
   type FindFormValues,
 } from '@/domain/find-form';
 import { getFixPosition } from '@/domain/find-position';
-import { getPhotoPath } from '@/domain/photo';
 import type { SqlConnection } from '@/services/database';
 import { storedFindDraft } from '@/state/find-store';
 
@@ -25,10 +24,13 @@ export type DraftRequest = { findId: string } | NewDraftRequest;
 
 export interface OpenedDraft {
   draft: FindDraft;
-  isRequested: boolean;
+  /**
+   * - `created`: a new draft for the request.
+   * - `continued`: the requested find already had this draft.
+   * - `conflict`: another find's changed draft, which the user must save or discard first.
+   */
+  origin: 'created' | 'continued' | 'conflict';
 }
-
-const UNCHANGED_FIELDS = { isChanged: false, addedPhotos: [], removedPhotoIds: [] };
 
 /** Returns the draft if it belongs to `findId`. */
 export function getDraft({ stores }: AppContext, findId: string): FindDraft | null {
@@ -65,23 +67,20 @@ export function setDraftValues(context: AppContext, findId: string, values: Find
   }));
 }
 
-/**
- * Opens the draft that `request` names. A changed draft of another find is never replaced: it is
- * returned with `isRequested` false, and the user decides whether to continue or discard it.
- */
+/** Opens the draft that `request` names. A changed draft of another find is never replaced. */
 export function openDraft(context: AppContext, request: DraftRequest): Promise<OpenedDraft> {
   const { draft$ } = context.stores.find;
   const requestedDraft = 'findId' in request ? getDraft(context, request.findId) : null;
-  if (requestedDraft) return Promise.resolve({ draft: requestedDraft, isRequested: true });
+  if (requestedDraft) return Promise.resolve({ draft: requestedDraft, origin: 'continued' });
   return context.database.read(async (connection) => {
     const currentDraft = draft$.peek();
-    if (currentDraft?.isChanged) return { draft: currentDraft, isRequested: false };
+    if (currentDraft?.isChanged) return { draft: currentDraft, origin: 'conflict' };
     const draft =
       'findId' in request
         ? await createEditDraft(connection, request.findId)
         : await createNewDraft(context, connection, request);
     setDraft(context, draft);
-    return { draft, isRequested: true };
+    return { draft, origin: 'created' };
   });
 }
 
@@ -91,14 +90,18 @@ async function createNewDraft(
   { transectId, prefill }: NewDraftRequest,
 ): Promise<FindDraft> {
   const previousFind = transectId ? await getLastTransectFind(connection, transectId) : null;
+  const values = createFindFormValues(previousFind, prefill);
   return {
-    ...UNCHANGED_FIELDS,
     findId: services.generateId(),
     transectId,
     isNew: true,
-    values: createFindFormValues(previousFind, prefill),
+    // A prefilled species stands for an animal that the user has already counted.
+    isChanged: values.speciesId !== '',
+    values,
     position: null,
     observedAt: null,
+    addedPhotos: [],
+    removedPhotoIds: [],
   };
 }
 
@@ -106,13 +109,15 @@ async function createEditDraft(connection: SqlConnection, findId: string): Promi
   const find = await getFind(connection, findId);
   if (!find) throw new AppError('common.recordNotFound', { table: 'finds', id: findId });
   return {
-    ...UNCHANGED_FIELDS,
     findId,
     transectId: find.transectId,
     isNew: false,
+    isChanged: false,
     values: toFindFormValues(find),
     position: { ...getFixPosition(find), lastKnownAgeMs: null },
     observedAt: find.observedAt,
+    addedPhotos: [],
+    removedPhotoIds: [],
   };
 }
 
@@ -127,7 +132,7 @@ export async function removeDraftPhoto(
     addedPhotos: addedPhotos.filter(({ id }) => id !== photoId),
     removedPhotoIds: [...removedPhotoIds, photoId],
   }));
-  await deleteUnreferencedPhotoFiles(context, [getPhotoPath(photoId)]);
+  await deleteUnreferencedPhotoFiles(context, [photoId]);
 }
 
 /** Closes the draft of `findId` at once, then deletes the files of the photos that it added. */
@@ -137,6 +142,6 @@ export async function discardDraft(context: AppContext, findId: string): Promise
   setDraft(context, null);
   await deleteUnreferencedPhotoFiles(
     context,
-    draft.addedPhotos.map(({ fileUri }) => fileUri),
+    draft.addedPhotos.map(({ id }) => id),
   );
 }

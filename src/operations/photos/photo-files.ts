@@ -1,6 +1,6 @@
-import { listUnreferencedPhotoPaths } from '@/database/photos';
+import { listPhotoIdsWithoutRow } from '@/database/photos';
 import { toAppError } from '@/domain/app-error';
-import { getPhotoPath, PHOTO_DIRECTORY_PATH, PHOTO_JPEG_OPTIONS } from '@/domain/photo';
+import { PHOTO_JPEG_OPTIONS } from '@/domain/photo';
 import type { ImageSize } from '@/services/photos';
 import { storedFindDraft } from '@/state/find-store';
 
@@ -47,44 +47,39 @@ export async function storePhotoFile(
 }
 
 /** Deletes the files of photos whose rows are gone. It never rejects and spares gallery copies. */
-export function deletePhotoFiles(context: AppContext, photoIds: readonly string[]): Promise<void> {
-  return deleteFiles(context, photoIds.map(getPhotoPath));
+export async function deletePhotoFiles(
+  context: AppContext,
+  photoIds: readonly string[],
+): Promise<void> {
+  // A file that cannot be deleted now is an orphan, which the next launch deletes.
+  await Promise.allSettled(
+    photoIds.map((photoId) => context.services.files.deleteFile(getPhotoUri(context, photoId))),
+  );
 }
 
-/** Deletes those of `paths` that neither a row nor the draft refers to. */
+/** Deletes the files of those of `photoIds` that neither a row nor the draft refers to. */
 export function deleteUnreferencedPhotoFiles(
   context: AppContext,
-  paths: readonly string[],
+  photoIds: readonly string[],
 ): Promise<void> {
   const { services, database, stores } = context;
   return stores.find.enqueueTask(async () => {
     // The two differ after a failed write of the stored draft.
     const drafts = [stores.find.draft$.peek(), storedFindDraft.read(services.keyValueStore)];
     const draftPhotos = drafts.flatMap((draft) => draft?.addedPhotos ?? []);
-    const draftPaths = new Set(draftPhotos.map(({ fileUri }) => fileUri));
-    const pathsWithoutRow = await database.read((connection) =>
-      listUnreferencedPhotoPaths(connection, paths),
+    const idsWithoutRow = await database.read((connection) =>
+      listPhotoIdsWithoutRow(connection, photoIds),
     );
-    await deleteFiles(
+    await deletePhotoFiles(
       context,
-      pathsWithoutRow.filter((path) => !draftPaths.has(path)),
+      idsWithoutRow.filter((photoId) => !draftPhotos.some(({ id }) => id === photoId)),
     );
   });
 }
 
-/** Deletes every file in the photo directory that neither a row nor the draft refers to. */
+/** Deletes every photo file that neither a row nor the draft refers to. */
 export async function deleteOrphanPhotos(context: AppContext): Promise<void> {
   const fileNames = await context.services.files.listDirectory(getPhotoDirectoryUri(context));
-  await deleteUnreferencedPhotoFiles(
-    context,
-    fileNames.map((fileName) => PHOTO_DIRECTORY_PATH + fileName),
-  );
-}
-
-async function deleteFiles({ services }: AppContext, paths: readonly string[]): Promise<void> {
-  const { files } = services;
-  // A file that cannot be deleted now is an orphan, which the next launch deletes.
-  await Promise.allSettled(
-    paths.map((path) => files.deleteFile(files.documentDirectoryUri + path)),
-  );
+  const photoIds = fileNames.map((fileName) => fileName.slice(0, fileName.lastIndexOf('.')));
+  await deleteUnreferencedPhotoFiles(context, photoIds);
 }

@@ -44,21 +44,21 @@ describe('openDraft', () => {
   it('returns a changed draft instead of replacing it with a new find', async () => {
     const findId = await openCompleteDraft(runtime);
     const result = await openDraft(runtime, { transectId: null });
-    expect(result).toMatchObject({ isRequested: false, draft: { findId } });
+    expect(result).toMatchObject({ origin: 'conflict', draft: { findId } });
   });
 
   it('returns a changed draft instead of replacing it with an edit', async () => {
     const savedFind = await insertFind(runtime);
     const findId = await openCompleteDraft(runtime);
     const result = await openDraft(runtime, { findId: savedFind.id });
-    expect(result).toMatchObject({ isRequested: false, draft: { findId } });
+    expect(result).toMatchObject({ origin: 'conflict', draft: { findId } });
   });
 
   it('continues the draft that is requested by id', async () => {
     const findId = await openCompleteDraft(runtime);
     const result = await openDraft(runtime, { findId });
     expect(result).toMatchObject({
-      isRequested: true,
+      origin: 'continued',
       draft: { values: { speciesId: 'bufo-bufo' } },
     });
   });
@@ -130,6 +130,12 @@ describe('after a kill', () => {
   it('drops a draft that the user never changed', async () => {
     const { draft } = await openDraft(runtime, { transectId: null });
     expect(getDraft(await relaunchRuntime(runtime), draft.findId)).toBeNull();
+  });
+
+  it('restores a draft that was only prefilled with a species', async () => {
+    const request = { transectId: null, prefill: { speciesId: 'bufo-bufo' } };
+    const { draft } = await openDraft(runtime, request);
+    expect(getDraft(await relaunchRuntime(runtime), draft.findId)).toEqual(draft);
   });
 
   it('drops a draft whose find was already committed', async () => {
