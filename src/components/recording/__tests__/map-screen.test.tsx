@@ -41,6 +41,17 @@ describe('navigation', () => {
     expect(app.getPathname()).toBe('/map');
   });
 
+  it('reopens an unsaved find on top of the map after a kill', async () => {
+    const killedApp = await renderMap();
+    await pressButton(killedApp, 'Add find');
+    await killedApp.user.press(await screen.findByRole('radio', { name: /^Fire salamander/ }));
+    const app = await relaunchApp(killedApp);
+    await app.standStill(1);
+    await pressButton(app, 'Save');
+    await advanceTime(100);
+    expect(app.getPathname()).toBe('/map');
+  });
+
   it('keeps recording after Back, with the transect one tap from home', async () => {
     const app = await renderMap();
     act(() => router.back());

@@ -6,7 +6,7 @@ import { updateSettings } from '@/operations/settings';
 
 import { readTransect, TRANSECT_FIELDS } from '../../../../test/support/recording';
 import { pressButton } from '../../../../test/support/recording-steps';
-import { renderApp } from '../../../../test/support/render-app';
+import { advanceTime, renderApp } from '../../../../test/support/render-app';
 import { walk } from '../../../../test/support/runtime';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
@@ -69,6 +69,7 @@ describe('for a repeat visit', () => {
         await endTransect(runtime);
       },
     });
+    act(() => router.push(`/transect/${firstVisitId}`));
     act(() => router.push(`/new-transect?repeatOf=${firstVisitId}`));
     await pressButton(app, 'Start');
     await screen.findByRole('button', { name: 'Add find' });
@@ -82,6 +83,15 @@ describe('for a repeat visit', () => {
       name: 'T1',
       routeId: firstVisitId,
     });
+  });
+
+  it("ends on the new visit's detail, not on the earlier one's", async () => {
+    const { app } = await startRepeatVisit();
+    const { id } = app.runtime.stores.recording.openTransect$.peek()!;
+    await pressButton(app, 'End');
+    await pressButton(app, 'End transect');
+    await advanceTime(100);
+    expect(app.getPathname()).toBe(`/transect/${id}`);
   });
 
   it('draws the earlier route as a guide', async () => {
