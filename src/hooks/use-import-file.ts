@@ -26,7 +26,8 @@ export function useImportFile(incomingUri: string | undefined): ImportFile {
   const [preview, setPreview] = useState<ImportPreview | null>(null);
 
   async function readFile(file: ExternalFile, options: TaskOptions): Promise<void> {
-    setFileName(file.name);
+    // Android can name an incoming file by a bare id, which means nothing to the user.
+    setFileName(file.name.includes('.') ? file.name : undefined);
     setPreview(null);
     const { previewImport } = await loadPreviewModule();
     setPreview(await previewImport(runtime, file, options));

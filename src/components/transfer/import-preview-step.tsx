@@ -46,8 +46,6 @@ export function ImportPreviewStep({
   const isImportable = canConfirm || offers.length > 0;
   const footer = (
     <>
-      <ErrorNotice error={importTask.error} />
-      {importTask.wasCancelled && <Notice message={t('common.errors.cancelled')} />}
       {isImportable && !canConfirm && (
         <Text variant="caption" align="center">
           {t('import.preview.confirmGroupHint')}
@@ -69,6 +67,8 @@ export function ImportPreviewStep({
   );
   return (
     <Screen title={t('import.title')} subtitle={fileName} footer={footer}>
+      <ErrorNotice error={importTask.error} />
+      {importTask.wasCancelled && <Notice message={t('common.errors.cancelled')} />}
       {offers.length > 0 && <ForeignOffers offers={offers} />}
       {isImportable ? (
         <AddedCounts title={t('import.preview.heading')} counts={report} />

@@ -4,7 +4,7 @@ import { sanitizeText } from '@/domain/text';
 import { getChild, getChildText, type XmlElement } from './xml-element';
 
 /** The text of a TimeStamp or a TimeSpan. A missing part is empty. */
-export interface TimeText {
+interface TimeText {
   begin: string;
   end: string;
 }

@@ -8,7 +8,5 @@ export async function deleteIncomingFiles({ services }: AppContext): Promise<voi
   const { files } = services;
   const inboxUri = `${files.documentDirectoryUri}Inbox/`;
   const fileNames = await files.listDirectory(inboxUri).catch(() => []);
-  await Promise.allSettled(
-    fileNames.map((fileName) => files.deleteFile(inboxUri + encodeURIComponent(fileName))),
-  );
+  await Promise.allSettled(fileNames.map((fileName) => files.deleteFile(inboxUri + fileName)));
 }

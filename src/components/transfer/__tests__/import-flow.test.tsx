@@ -58,6 +58,20 @@ test('a failed import keeps the preview and can be repeated', async () => {
   expect(await screen.findByText('Import complete')).toBeOnTheScreen();
 });
 
+test('Cancel returns to the preview and stores nothing', async () => {
+  const app = await chooseFile(POINT_AND_LINE);
+  await screen.findByText('Will be added');
+  let resumeImport;
+  jest
+    .spyOn(app.services.files, 'getAvailableBytes')
+    .mockReturnValueOnce(new Promise((resolve) => (resumeImport = resolve)));
+  await confirmPoints(app);
+  await pressButton(app, 'Cancel');
+  resumeImport(Infinity);
+  expect(await screen.findByText(/Nothing was changed/)).toBeOnTheScreen();
+  expect((await runTask(() => readStoredData(app.runtime))).finds).toEqual([]);
+});
+
 test('a refusal gives its cause and offers another file', async () => {
   await chooseFile(POINT_AND_LINE.slice(0, -20));
   expect(await screen.findByText(/This file is incomplete/)).toBeOnTheScreen();
@@ -98,7 +112,7 @@ describe('a file from another app', () => {
     jest.spyOn(services.documents, 'describeFile').mockResolvedValue(file);
     await createFile(
       services.files,
-      `${services.files.documentDirectoryUri}Inbox/tara.kml`,
+      `${services.files.documentDirectoryUri}Inbox/Тара 1.kml`,
       new Uint8Array(1),
     );
   }

@@ -71,6 +71,7 @@ async function expectResultOrErrorCode(content) {
   const runtime = await createTestRuntime();
   const outcome = await importContent(runtime, content).catch((error) => ({ error }));
   const { transects, trackPoints, finds, photos, photoFiles } = await readStoredData(runtime);
+  runtime.services.sqlite.close();
   if (outcome.error) {
     expect(outcome.error).toBeInstanceOf(AppError);
     expect(outcome.error.code).toMatch(/^(import|transfer)\./);
