@@ -17,8 +17,8 @@ export const MAX_ROUTE_VERTEX_COUNT = 1500;
 export const MAX_GUIDE_VERTEX_COUNT = 500;
 const MAX_MARKER_COUNT = 150;
 
-/** Finds closer than this, in dp, share a marker. */
-const CLUSTER_RADIUS = 44;
+/** Finds closer than this, in dp at the nearest integer zoom, share a marker. */
+const CLUSTER_RADIUS = 48;
 /** Markers this far outside the frame, in dp, are ready when a pan reveals them. */
 const OVERSCAN = 96;
 
@@ -36,7 +36,7 @@ export type MapFind = Pick<
 >;
 
 /** One find, or several that would overlap. */
-export interface FindCluster extends Coordinate {
+interface FindCluster extends Coordinate {
   /** The earliest find, which gives the marker an identity that later finds do not change. */
   firstFind: MapFind;
   findCount: number;
@@ -64,7 +64,7 @@ export interface FindIndex {
 type FindProperties = { firstFind: MapFind };
 
 export function getTileRange(viewport: Viewport): TileRange {
-  const zoom = Math.floor(viewport.camera.zoom);
+  const zoom = Math.round(viewport.camera.zoom);
   const origin = projectToWorld(viewport.camera, zoom);
   const center = getFrameCenter(viewport);
   const scale = 2 ** (zoom - viewport.camera.zoom);

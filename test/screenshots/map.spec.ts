@@ -32,7 +32,9 @@ test('finds at one spot, and tiles that never load', async ({ page, phone, t, ca
     ],
   });
   await phone.evaluate(({ services }) => {
-    services.TileMapView = () => null;
+    services.TileMapView = function BlankMapView() {
+      return null;
+    };
   });
   await page.getByRole('button', { name: transect.name }).click();
   await page.getByRole('button', { name: t('transect.actions.enlargeMap') }).click();
