@@ -13,7 +13,8 @@ import type { DocumentInfo } from '../export-source';
 import type { FieldName } from '../field-labels';
 import { escapeXml } from '../xml-text';
 
-const PHOTO_WIDTH_PX = 360;
+const BALLOON_WIDTH_PX = 360;
+const TABLE_START = `<table width="${BALLOON_WIDTH_PX}">`;
 
 interface FindNames {
   scientificName: string | null;
@@ -36,7 +37,7 @@ function formatNotes(notes: string | null): string {
 }
 
 function formatPhoto({ id }: Photo): string {
-  return `<p><img src="${getPhotoPath(id)}" width="${PHOTO_WIDTH_PX}"></p>`;
+  return `<p><img src="${getPhotoPath(id)}" width="${BALLOON_WIDTH_PX}"></p>`;
 }
 
 /** Returns a function that formats a table row, or nothing for a null value. */
@@ -79,7 +80,7 @@ export function createFindBalloonFormatter(
       formatAltitudeRow(find.altitudeM === null ? null : `${Math.round(find.altitudeM)} m`) +
       formatAccuracyRow(find.accuracyM === null ? null : `±${Math.ceil(find.accuracyM)} m`) +
       formatSquareRow(mgrsSquare);
-    return `<h3>${localName}${subtitle}</h3><table>${rows}</table>${formatNotes(find.notes)}${photos.map(formatPhoto).join('')}`;
+    return `<h3>${localName}${subtitle}</h3>${TABLE_START}${rows}</table>${formatNotes(find.notes)}${photos.map(formatPhoto).join('')}`;
   };
 }
 
@@ -104,6 +105,6 @@ export function createTransectBalloonFormatter({
       formatLengthRow(formatKilometers(transect.distanceM)) +
       formatDurationRow(durationMs === null ? null : formatDuration(durationMs)) +
       formatEnumRows(transect);
-    return `<h3>${escapeHtml(transect.name)}</h3><table>${rows}</table>${formatNotes(transect.notes)}`;
+    return `<h3>${escapeHtml(transect.name)}</h3>${TABLE_START}${rows}</table>${formatNotes(transect.notes)}`;
   };
 }

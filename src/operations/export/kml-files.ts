@@ -11,8 +11,12 @@ import { createZipInput, type ExportJob, type WrittenFiles } from './export-job'
 /** Google Earth opens the first KML entry of a KMZ. */
 const KMZ_DOCUMENT_PATH = 'doc.kml';
 
+/** Deflating this much KML takes about as long as storing one photo. */
+const DOCUMENT_BYTES_PER_WORK_UNIT = 100_000;
+
 interface KmlVolume {
   documentUri: string;
+  documentBytes: number;
   photoIds: string[];
 }
 
@@ -34,12 +38,15 @@ async function writeDocuments(
     async startVolume() {
       closeWriter();
       const documentUri = `${job.directoryUri}volume-${volumes.length}.tmp`;
-      volumes.push({ documentUri, photoIds: [] });
+      volumes.push({ documentUri, documentBytes: 0, photoIds: [] });
       writer = await files.openWriter(documentUri);
     },
     write(bytes, photos = []) {
-      writer?.write(bytes);
-      for (const { id } of photos) volumes.at(-1)?.photoIds.push(id);
+      const volume = volumes.at(-1);
+      if (!writer || !volume) throw new Error('write() was called before startVolume()');
+      writer.write(bytes);
+      volume.documentBytes += bytes.length;
+      volume.photoIds.push(...photos.map((photo) => photo.id));
     },
     async selectPhotos(candidates) {
       const selection = { photos: [] as Photo[], sizeBytes: 0 };
@@ -78,24 +85,28 @@ export async function writeKmlFiles(job: ExportJob): Promise<WrittenFiles> {
   return { fileNames };
 }
 
+function countWorkUnits({ documentBytes, photoIds }: KmlVolume): number {
+  return documentBytes / DOCUMENT_BYTES_PER_WORK_UNIT + photoIds.length;
+}
+
 export async function writeKmzFiles(job: ExportJob): Promise<WrittenFiles> {
   const { context, archiveMonitor } = job;
   const { volumes, missingPhotoCount } = await writeDocuments(job);
-  const volumeCount = volumes.length;
+  const totalWorkUnits = volumes.reduce((sum, volume) => sum + countWorkUnits(volume), 0);
+  let endFraction = 0;
   const fileNames: string[] = [];
-  for (const [index, { documentUri, photoIds }] of volumes.entries()) {
-    const fileName = getVolumeFileName(job.baseName, 'kmz', index, volumeCount);
+  for (const [index, volume] of volumes.entries()) {
+    const { documentUri, photoIds } = volume;
+    const fileName = getVolumeFileName(job.baseName, 'kmz', index, volumes.length);
     const inputs = [
       createZipInput(context, KMZ_DOCUMENT_PATH, documentUri, 'DEFLATE'),
       ...photoIds.map((id) =>
         createZipInput(context, getPhotoPath(id), getPhotoUri(context, id), 'STORE'),
       ),
     ];
-    const monitor = createPhaseMonitor(
-      archiveMonitor,
-      index / volumeCount,
-      (index + 1) / volumeCount,
-    );
+    const startFraction = endFraction;
+    endFraction += countWorkUnits(volume) / totalWorkUnits;
+    const monitor = createPhaseMonitor(archiveMonitor, startFraction, endFraction);
     await streamToFile(context, job.directoryUri + fileName, (writer) =>
       writeZip(inputs, writer, monitor),
     );
