@@ -30,7 +30,7 @@ export interface FindSearchResult extends FindSummary, PageCursor {
 }
 
 /** One word of a search. A find matches it by its species, its notes or its transect's name. */
-export interface SearchTerm {
+interface SearchTerm {
   /** Folded with `foldSearchText`. */
   text: string;
   /** The species whose names match `text`. */

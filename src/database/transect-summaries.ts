@@ -9,6 +9,10 @@ import { toCursorParameters, type PageCursor, type PageRequest } from './paging'
 import { IN_JSON_ARRAY } from './rows';
 import { toTransect, TRANSECT_COLUMNS, type TransectRow } from './transects';
 
+/** A finished survey. An imported line with no finds may be a plain track on which nobody searched. */
+const IS_VISIT = `status = 'finished' AND (source = 'local' OR isCompleteList
+  OR EXISTS (SELECT 1 FROM finds WHERE transectId = transects.id))`;
+
 /** A species of a transect, at the position of one of its finds. */
 export interface SpeciesPosition extends Coordinate {
   speciesId: string;
@@ -63,7 +67,7 @@ export async function listTransectSummaries(
   return summaries;
 }
 
-/** Returns the route's `limit` finished visits nearest in time to `transect`, oldest first. */
+/** Returns the route's `limit` visits nearest in time to `transect`, oldest first. */
 export async function listRouteVisits(
   connection: SqlConnection,
   transect: Transect,
@@ -71,7 +75,7 @@ export async function listRouteVisits(
 ): Promise<Transect[]> {
   const rows = await connection.query<TransectRow>(
     `SELECT ${TRANSECT_COLUMNS} FROM transects WHERE id IN (
-       SELECT id FROM transects WHERE routeId = ? AND status = 'finished'
+       SELECT id FROM transects WHERE routeId = ? AND ${IS_VISIT}
        ORDER BY id != ?, abs(startedAtMs - ?) LIMIT ?
      ) ORDER BY startedAtMs, id`,
     [transect.routeId, transect.id, toEpochMs(transect.startedAt), limit],
@@ -103,7 +107,7 @@ export async function getRoutePreview(connection: SqlConnection, id: string): Pr
 export interface TransectCounts {
   segmentCount: number;
   photoCount: number;
-  /** The number of finished transects on the route. */
+  /** The number of visits of the route. */
   visitCount: number;
 }
 
@@ -115,7 +119,7 @@ export async function getTransectCounts(
     `SELECT
        (SELECT count(DISTINCT segment) FROM trackPoints WHERE transectId = ?) AS segmentCount,
        (SELECT count(*) FROM finds JOIN photos ON findId = finds.id WHERE transectId = ?) AS photoCount,
-       (SELECT count(*) FROM transects WHERE routeId = ? AND status = 'finished') AS visitCount`,
+       (SELECT count(*) FROM transects WHERE routeId = ? AND ${IS_VISIT}) AS visitCount`,
     [id, id, routeId],
   );
   return counts ?? { segmentCount: 0, photoCount: 0, visitCount: 0 };

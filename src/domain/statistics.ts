@@ -9,7 +9,7 @@ export const MIN_RATE_DURATION_MS = 5 * MS_PER_MINUTE;
 const METRES_PER_KILOMETRE = 1000;
 
 /** Every individual falls in exactly one category. */
-export const COUNT_CATEGORIES = ['live', 'dead', 'eggOrLarva', 'exuvia'] as const;
+const COUNT_CATEGORIES = ['live', 'dead', 'eggOrLarva', 'exuvia'] as const;
 
 export type CountCategory = (typeof COUNT_CATEGORIES)[number];
 

@@ -74,6 +74,50 @@ test('transect actions', async ({ page, phone, t, capture }) => {
   await capture('transect-edit-invalid');
 });
 
+test('unsaved transect', async ({ page, phone, t, capture }) => {
+  const transect = buildTransect();
+  await phone.launch(`/transect/${transect.id}/edit`);
+  await phone.insertRecords({ surveys: [{ transect, points: [], finds: [] }] });
+  await page
+    .getByRole('textbox', { name: t('fields.label.observer'), exact: true })
+    .fill('Field team');
+  await phone.evaluate((driver) => driver.services.sqlite.exec('PRAGMA query_only = ON'));
+  await page.getByRole('button', { name: t('common.actions.save') }).click();
+  await expect(page.getByText(t('common.errors.unexpected'))).toBeVisible();
+  await capture('transect-edit-failed');
+  await page.getByRole('button', { name: t('common.actions.close') }).click();
+  await capture('transect-edit-discard');
+});
+
+test('many visits with live and dead animals', async ({ page, phone, t, capture }) => {
+  const { routeId } = buildTransect();
+  const surveys = [12, 140, 1250, 64, 0].map((toadCount, index) => {
+    const transect = buildTransect({
+      routeId,
+      startedAt: `${2022 + index}-03-21T20:00:00.000+01:00`,
+      endedAt: `${2022 + index}-03-21T21:00:00.000+01:00`,
+      observerCount: index || null,
+      isCompleteList: index % 2 === 1,
+    });
+    const finds = [
+      { speciesId: 'bufo-bufo', abundance: toadCount },
+      { speciesId: 'bufo-bufo', abundance: Math.floor(toadCount / 5), dataType: 'roadkill' },
+      { speciesId: 'triturus-dobrogicus', abundance: index === 2 ? 3 : 0 },
+    ]
+      .filter(({ abundance }) => abundance > 0)
+      .map((find) => buildFind({ ...find, transectId: transect.id }));
+    return { transect, points: [], finds };
+  });
+  await phone.launch(`/transect/${surveys[3].transect.id}`);
+  await phone.insertRecords({ surveys });
+  await page.getByRole('radio', { name: t('transect.category.dead') }).click();
+  await capture('transect-visits-dead');
+  await page.getByRole('radio', { name: t('transect.category.live') }).click();
+  await page.getByRole('button', { name: t('transect.visits.later') }).click();
+  await page.getByText(t('transect.visits.legend')).scrollIntoViewIfNeeded();
+  await capture('transect-visits-table');
+});
+
 test('open transect', async ({ page, phone, t, capture }) => {
   const transect = buildTransect({
     status: 'paused',

@@ -34,21 +34,20 @@ export function loadTransectReview(
     const transect = await getTransect(connection, transectId);
     if (!transect) return null;
     const finds = await listTransectFindSummaries(connection, transectId);
-    const counts = await getTransectCounts(connection, transect);
-    const otherVisitCount = counts.visitCount - (transect.status === 'finished' ? 1 : 0);
     return {
       transect,
       finds,
-      ...counts,
+      ...(await getTransectCounts(connection, transect)),
       results: summarizeFinds(finds),
       routePreview: await getRoutePreview(connection, transectId),
-      visits: otherVisitCount > 0 ? await loadVisits(connection, transect) : [],
+      visits: await loadVisits(connection, transect),
     };
   });
 }
 
 async function loadVisits(connection: SqlConnection, transect: Transect): Promise<Visit[]> {
   const transects = await listRouteVisits(connection, transect, MAX_COMPARED_VISIT_COUNT);
+  if (transects.every(({ id }) => id === transect.id)) return [];
   const sums = await sumTransectFinds(
     connection,
     transects.map(({ id }) => id),

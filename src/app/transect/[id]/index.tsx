@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { TransectDetail } from '@/components/transect/transect-detail';
 import { TransectFallback } from '@/components/transect/transect-fallback';
+import { Screen } from '@/components/ui/screen';
 import { useTransectDeletion } from '@/hooks/use-transect-deletion';
 import { useTransectReview } from '@/hooks/use-transect-review';
 
@@ -11,6 +12,6 @@ export default function TransectRoute(): ReactNode {
   const query = useTransectReview(id);
   const { requestDeletion, isConfirmed } = useTransectDeletion();
   const review = query.data;
-  if (!review) return isConfirmed ? null : <TransectFallback query={query} />;
+  if (!review) return isConfirmed ? <Screen>{null}</Screen> : <TransectFallback query={query} />;
   return <TransectDetail review={review} onDelete={() => requestDeletion(review)} />;
 }

@@ -83,3 +83,17 @@ test('a visit that is still open is left out of the comparison', async () => {
     { transect: finished },
   ]);
 });
+
+test.each([
+  [false, 0],
+  [true, 2],
+])(
+  'an imported line with no finds and isCompleteList %s gives %d visits',
+  async (isCompleteList, expectedCount) => {
+    const [line, repeat] = buildYearlyVisits(2);
+    const runtime = await createRuntimeWithRecords({
+      transects: [{ ...line, source: 'imported', isCompleteList }, repeat],
+    });
+    expect((await loadTransectReview(runtime, repeat.id)).visits).toHaveLength(expectedCount);
+  },
+);
