@@ -1,14 +1,14 @@
 import { splitIntoSegments } from '@/domain/route';
 import type { TrackPoint } from '@/domain/track-point';
 
-export interface SegmentLine {
+interface SegmentLine {
   segment: number;
   pointCount: number;
   /** At least two, as KML and WKT require: a segment of one point repeats it. */
   positions: string;
 }
 
-export interface LineBuilder {
+interface LineBuilder {
   addPoints(points: readonly TrackPoint[]): void;
   listLines(): SegmentLine[];
 }

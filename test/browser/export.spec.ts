@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 
 import { SAMPLE_SURVEYS } from '../../dev/sample-data/sample-records';
 import { expect, test } from '../support/playwright';
+import { buildTransect } from '../support/records';
 
 const { pond, withoutFinds } = SAMPLE_SURVEYS;
 
@@ -36,4 +37,21 @@ test('exports selected transects as a Darwin Core Archive without exact location
   expect(await readRows('occurrence.csv')).toMatchObject(
     pond.finds.map(({ id }) => ({ occurrenceID: id, coordinateUncertaintyInMeters: '7100' })),
   );
+});
+
+test('the picker draws few of 1,000 transects, and selects them all', async ({ page, phone }) => {
+  const surveys = Array.from({ length: 1000 }, (_, index) => ({
+    transect: buildTransect({ name: `Site ${index}` }),
+    points: [],
+    finds: [],
+  }));
+  await phone.launch('/export');
+  await phone.insertRecords({ surveys });
+  await page.getByRole('radio', { name: 'Selected' }).click();
+  await page.getByRole('button', { name: 'Select all' }).click();
+  await expect(page.getByRole('checkbox').first()).toBeChecked();
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(50);
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByText(/^1,?000\stransects · 0\sfinds$/)).toBeVisible();
 });

@@ -6,7 +6,7 @@ import { photoSchema } from '@/domain/photo';
 import { transectSchema } from '@/domain/transect';
 
 /** The `type` of a KML SimpleField. A `bool` is written as 1 or 0, since GDAL reads "true" as 0. */
-export type KmlFieldType = 'string' | 'int' | 'double' | 'bool';
+type KmlFieldType = 'string' | 'int' | 'double' | 'bool';
 
 export interface KmlField<Key extends string = string> {
   key: Key;
@@ -46,7 +46,7 @@ export type TrackKmlKey = (typeof TRACK_KML_KEYS)[number];
 /** Stands for null in `pointTimes` and `pointAccuracies`. */
 export const NULL_LIST_ITEM = '-';
 
-/** The key of a find whose photos are in the same KMZ. Its value is a JSON array of `KmlPhoto`. */
+/** The key of a find whose photos are in the same KMZ. Its value is a JSON array of `kmlPhotoSchema`. */
 export const PHOTOS_KML_KEY = 'photos';
 
 /** A gallery asset id means nothing on another phone. */
@@ -55,5 +55,3 @@ export const kmlPhotoSchema = photoSchema.omit({
   fileUri: true,
   galleryAssetId: true,
 });
-
-export type KmlPhoto = z.infer<typeof kmlPhotoSchema>;
