@@ -1,4 +1,5 @@
 export type BackupErrorCode =
+  | 'confirmationOutdated'
   | 'damagedRecords'
   | 'kmzPicked'
   | 'missingVolume'

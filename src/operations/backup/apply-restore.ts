@@ -4,6 +4,7 @@ import { insertPhotos } from '@/database/photos';
 import { replaceSettings } from '@/database/settings';
 import { insertTrackPoints } from '@/database/track-points';
 import { createRoutePreview, insertTransects, updateRoutePreview } from '@/database/transects';
+import { AppError } from '@/domain/app-error';
 import { getPhotoPath } from '@/domain/photo';
 import { splitIntoSegments } from '@/domain/route';
 import { createTaskMonitor, type TaskMonitor, type TaskOptions } from '@/domain/task-monitor';
@@ -35,29 +36,49 @@ export async function applyRestore(
   restore: PreparedRestore,
   options?: TaskOptions,
 ): Promise<RecordCounts> {
-  const { staging, manifest } = restore;
   const monitor = createTaskMonitor(options);
-  let counts: RecordCounts;
   try {
-    await requireFreeSpace(context, staging.dumpBytes * DATABASE_BYTES_PER_DUMP_BYTE);
-    for (const photoId of staging.photoIds) {
-      await movePhotoFile(context, getStagedPhotoUri(staging, photoId), photoId);
-      await monitor.reachCheckpoint();
-    }
-    counts = await writeRecords(context, async (connection) => {
-      await requireNoRecording(connection);
-      await deleteAllRecords(connection);
-      await insertDump(context, connection, restore, monitor);
-      return countRecords(connection);
-    });
+    // In the queue, no other deletion of orphans sees the new files before their rows.
+    const counts = await context.stores.find.enqueueTask(() =>
+      replaceRecords(context, restore, monitor),
+    );
+    // The data is replaced, so a failure from here on must not read as a failed restore.
+    await Promise.allSettled([syncRecording(context), applyRestoredSettings(context, restore)]);
+    return counts;
   } finally {
-    await discardTemporaryDirectory(context, staging.directoryUri);
-    await deleteOrphanPhotos(context);
+    await discardTemporaryDirectory(context, restore.staging.directoryUri);
+    await deleteOrphanPhotos(context).catch(() => undefined);
   }
-  await syncRecording(context);
+}
+
+async function replaceRecords(
+  context: AppContext,
+  restore: PreparedRestore,
+  monitor: TaskMonitor,
+): Promise<RecordCounts> {
+  const { staging } = restore;
+  await requireFreeSpace(context, staging.dumpBytes * DATABASE_BYTES_PER_DUMP_BYTE);
+  for (const photoId of staging.photoIds) {
+    await movePhotoFile(context, getStagedPhotoUri(staging, photoId), photoId);
+    await monitor.reachCheckpoint();
+  }
+  return writeRecords(context, async (connection) => {
+    await requireNoRecording(connection);
+    if (context.stores.recordRevision$.peek() !== restore.recordRevision) {
+      throw new AppError('backup.confirmationOutdated');
+    }
+    await deleteAllRecords(connection);
+    await insertDump(context, connection, restore, monitor);
+    return countRecords(connection);
+  });
+}
+
+async function applyRestoredSettings(
+  context: AppContext,
+  { manifest }: PreparedRestore,
+): Promise<void> {
   await loadSettings(context);
   setLastBackupTime(context, manifest.createdAt);
-  return counts;
 }
 
 async function insertDump(

@@ -26,6 +26,8 @@ const STAGING_FRACTION = 0.75;
 export interface PreparedRestore {
   manifest: Manifest;
   staging: Staging;
+  /** The counts, and the choice of photos to stage, hold for this revision of the records only. */
+  recordRevision: number;
   /** What the restore will replace. */
   currentCounts: RecordCounts;
   /** Photos of the dump that are neither intact in a volume nor on the phone. */
@@ -54,7 +56,9 @@ export async function prepareRestore(
   await context.database.read(requireNoRecording);
   files.forEach(requireReadableSize);
   const monitor = createTaskMonitor(options);
-  const storedPhotoIds = await listStoredPhotoIds(context);
+  const recordRevision = context.stores.recordRevision$.peek();
+  // The queue lets a pending deletion of orphans finish first.
+  const storedPhotoIds = await context.stores.find.enqueueTask(() => listStoredPhotoIds(context));
 
   return fillTemporaryDirectory(context, async (directoryUri) => {
     const stagingMonitor = createPhaseMonitor(monitor, 0, STAGING_FRACTION);
@@ -66,7 +70,7 @@ export async function prepareRestore(
       stagingMonitor,
     );
     const [manifest] = staging.manifests;
-    if (!manifest) throw new AppError('transfer.damagedArchive');
+    if (!manifest) throw new AppError(staging.skippedErrorCode ?? 'backup.notBackup');
 
     const missingVolumeNumbers = Array.from(
       { length: manifest.volumeCount },
@@ -81,6 +85,7 @@ export async function prepareRestore(
     return {
       manifest,
       staging,
+      recordRevision,
       currentCounts: await getRecordCounts(context),
       missingPhotoCount: missingPhotoIds.length,
       missingVolumeNumbers,

@@ -1,4 +1,4 @@
-import { AppError, toAppError } from '@/domain/app-error';
+import { AppError, toAppError, type ErrorCode } from '@/domain/app-error';
 import { createPhaseMonitor, type TaskMonitor } from '@/domain/task-monitor';
 import type { ZipEntry } from '@/formats/archive/zip-reader';
 import { parseDumpEntryIndex, parsePhotoId } from '@/formats/backup/dump';
@@ -10,6 +10,9 @@ import type { AppContext } from '../context';
 import { requireFreeSpace, writeFile } from '../storage';
 import { readExternalFile } from '../transfer/read-external-file';
 
+/** A copy that failed at its start leaves an empty file, which has no zip signature. */
+const DAMAGE_ERROR_CODES: ErrorCode[] = ['transfer.damagedArchive', 'backup.notBackup'];
+
 /** The content of a backup's volumes, unpacked into a temporary directory. */
 export interface Staging {
   directoryUri: string;
@@ -18,6 +21,8 @@ export interface Staging {
   dumpEntryIndexes: Set<number>;
   dumpBytes: number;
   photoIds: Set<string>;
+  /** Why the first skipped volume or entry was skipped. */
+  skippedErrorCode?: ErrorCode;
 }
 
 export function getStagedDumpUri({ directoryUri }: Staging, entryIndex: number): string {
@@ -29,9 +34,11 @@ export function getStagedPhotoUri({ directoryUri }: Staging, photoId: string): s
 }
 
 /** Treats a damaged volume or entry as a missing one, so that the rest can still be restored. */
-function skipIfDamaged(promise: Promise<void>): Promise<void> {
+function skipIfDamaged(staging: Staging, promise: Promise<void>): Promise<void> {
   return promise.catch((error: unknown) => {
-    if (toAppError(error).code !== 'transfer.damagedArchive') throw error;
+    const { code } = toAppError(error);
+    if (!DAMAGE_ERROR_CODES.includes(code)) throw error;
+    staging.skippedErrorCode ??= code;
   });
 }
 
@@ -83,7 +90,7 @@ export async function stageVolumes(
     );
     for (const [index, entry] of entries.entries()) {
       await volumeMonitor.reachCheckpoint(index / entries.length);
-      await skipIfDamaged(stageEntry(entry));
+      await skipIfDamaged(staging, stageEntry(entry));
     }
   }
 
@@ -93,7 +100,7 @@ export async function stageVolumes(
       index / files.length,
       (index + 1) / files.length,
     );
-    await skipIfDamaged(stageVolume(file, volumeMonitor));
+    await skipIfDamaged(staging, stageVolume(file, volumeMonitor));
   }
   return staging;
 }

@@ -6,8 +6,11 @@ import {
   prepareVolumes,
   restoreVolumes,
 } from '../../../../test/support/backups';
+import { openCompleteDraft, pickPhotos } from '../../../../test/support/finds';
 import { createTestRuntime, walk } from '../../../../test/support/runtime';
 import { readStoredData, storeSurvey } from '../../../../test/support/stored-data';
+import { deleteFind } from '../../finds/delete-find';
+import { saveDraft } from '../../finds/save-draft';
 import { startTransect } from '../../recording/transect-status';
 import { updateSettings } from '../../settings';
 import { applyRestore } from '../apply-restore';
@@ -74,9 +77,9 @@ test('a lost photo volume is named, with the number of missing photos', async ()
   });
 });
 
-test('a truncated photo volume counts as a lost one', async () => {
+test.each([5000, 0])('a photo volume cut to %i bytes counts as a lost one', async (sizeBytes) => {
   const { volumes, target } = await createThreeVolumes();
-  volumes[2] = volumes[2].subarray(0, 5000);
+  volumes[2] = volumes[2].subarray(0, sizeBytes);
   expect(await prepareVolumes(target, volumes)).toMatchObject({
     missingVolumeNumbers: [3],
     missingPhotoCount: 1,
@@ -126,6 +129,42 @@ test('a transect started after the confirmation appeared stops the restore', asy
   await expect(applyRestore(target, restore)).rejects.toMatchObject({
     code: 'backup.recordingInProgress',
   });
+});
+
+test('records added after the confirmation appeared stop the restore', async () => {
+  const { volumes, target } = await createThreeVolumes();
+  const restore = await prepareVolumes(target, volumes);
+  await storeSurvey(target);
+  await expect(applyRestore(target, restore)).rejects.toMatchObject({
+    code: 'backup.confirmationOutdated',
+  });
+});
+
+test('photos deleted after the confirmation appeared stop the restore, which counted on them', async () => {
+  const { source, survey, volumes } = await createThreeVolumes();
+  const restore = await prepareVolumes(source, volumes);
+  await deleteFind(source, survey.find.id);
+  await expect(applyRestore(source, restore)).rejects.toMatchObject({
+    code: 'backup.confirmationOutdated',
+  });
+});
+
+test('an unsaved draft can be saved with its photos after a restore', async () => {
+  const { volumes, target } = await createThreeVolumes();
+  const findId = await openCompleteDraft(target);
+  await pickPhotos(target, findId, 1);
+  await restoreVolumes(target, volumes);
+  await saveDraft(target, findId);
+  const { photos, photoFiles } = await readStoredData(target);
+  expect(photoFiles).toHaveProperty([`${photos.find((photo) => photo.findId === findId).id}.jpg`]);
+});
+
+test('a failure after the commit is not a failed restore', async () => {
+  const { volumes, target } = await createThreeVolumes();
+  jest.spyOn(target.services.keyValueStore, 'setString').mockImplementation(() => {
+    throw new Error('ENOSPC: no space left on device');
+  });
+  expect(await restoreVolumes(target, volumes)).toEqual({ transects: 1, finds: 2, photos: 3 });
 });
 
 test('a cancelled restore keeps the old records and photos', async () => {
