@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ScreenHost } from '@/components/shell/screen-host';
-import { useDraftReopening } from '@/hooks/use-draft-reopening';
 import { useRecordingLifecycle } from '@/hooks/use-recording-lifecycle';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -21,7 +20,6 @@ const SHEET_OPTIONS = {
 
 export default function RootLayout(): ReactNode {
   useRecordingLifecycle();
-  useDraftReopening();
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
@@ -32,6 +30,8 @@ export default function RootLayout(): ReactNode {
         screenLayout={({ children }) => <ScreenHost>{children}</ScreenHost>}
         screenOptions={({ route }) => ({
           headerShown: false,
+          // From iOS 26, a swipe anywhere would go back, also one on a map or a photo.
+          fullScreenGestureEnabled: false,
           ...(SHEET_ROUTE_NAMES.includes(route.name) && SHEET_OPTIONS),
         })}
       />

@@ -20,7 +20,8 @@ import {
 const ROUTES_PATH = path.resolve(__dirname, '../../src/app');
 
 interface RenderAppOptions {
-  initialUrl?: string;
+  /** With null, the router asks the system for the launch URL, as it does on a phone. */
+  initialUrl?: string | null;
   /** Configures the fakes and writes records in an earlier launch, which is then killed. */
   prepare?: (runtime: TestRuntime) => unknown;
 }
@@ -50,7 +51,7 @@ async function waitForImages({ photos }: TestServices) {
   for (const { value } of results) await runTask(() => Promise.allSettled([value]));
 }
 
-async function launchApp(services: TestServices, initialUrl: string) {
+async function launchApp(services: TestServices, initialUrl: string | null) {
   const runtime = createFakeRuntime(services) as TestRuntime;
   const router = renderRouter(ROUTES_PATH, {
     initialUrl,
