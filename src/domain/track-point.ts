@@ -15,7 +15,4 @@ export const trackPointSchema = z.object({
 
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
-/** `id` increases in recording order within a transect. */
-export type StoredTrackPoint = TrackPoint & { id: number; transectId: string };
-
 export const TRACK_POINT_FIELD_NAMES = trackPointSchema.keyof().options;

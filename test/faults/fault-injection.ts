@@ -80,7 +80,7 @@ function injectFault(services: TestServices, fault: Fault): TestServices {
   };
 }
 
-export interface FaultOutcome {
+interface FaultOutcome {
   before: StoredData;
   /** After the fault and a relaunch. */
   after: StoredData;
