@@ -35,6 +35,8 @@ export function createFakeSystemService(): FakeSystemService {
     openLocationSettings: async () => void system.openedSettings.push('location'),
     applyAppearance() {},
     hideSplashScreen() {},
+    keepScreenOn: () => () => {},
+    setScreenReaderFocus() {},
   };
   return system;
 }

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { TaskOptions } from '@/domain/task-monitor';
 
 import { useAction, type Action } from './use-action';
+import { useRuntime } from './use-runtime';
 
 export interface TaskProgress {
   isPending: boolean;
@@ -19,6 +20,7 @@ export interface Task<Arguments extends unknown[]> extends Action<Arguments>, Ta
 export function useTask<Arguments extends unknown[]>(
   task: (options: TaskOptions, ...taskArguments: Arguments) => Promise<unknown>,
 ): Task<Arguments> {
+  const { system } = useRuntime().services;
   const controllerRef = useRef<AbortController | null>(null);
   const [fraction, setFraction] = useState(0);
   const [wasCancelled, setWasCancelled] = useState(false);
@@ -39,6 +41,12 @@ export function useTask<Arguments extends unknown[]>(
       );
     },
     { errorDisplay: 'inline' },
+  );
+
+  // A locked screen would suspend the task: iOS stops the app, and Android stops its timers.
+  useEffect(
+    () => (action.isPending ? system.keepScreenOn() : undefined),
+    [action.isPending, system],
   );
 
   useEffect(() => () => controllerRef.current?.abort(), []);

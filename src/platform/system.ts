@@ -1,9 +1,11 @@
 import { nativeApplicationVersion } from 'expo-application';
+import { randomUUID } from 'expo-crypto';
 import * as ExpoHaptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking, Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
 import type { Clock, Haptics, KeyValueStore, SystemService } from '@/services/system';
@@ -46,4 +48,10 @@ export const systemService: SystemService = {
     void setBackgroundColorAsync(backgroundColor);
   },
   hideSplashScreen: () => SplashScreen.hide(),
+  keepScreenOn() {
+    const tag = randomUUID();
+    void activateKeepAwakeAsync(tag);
+    return () => void deactivateKeepAwake(tag);
+  },
+  setScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };

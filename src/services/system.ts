@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { Settings } from '@/domain/settings';
 
 /** Small synchronous storage that belongs to this device and is not backed up. */
@@ -28,4 +30,7 @@ export interface SystemService {
   /** Applies the appearance to native views: the root background, the keyboard and pickers. */
   applyAppearance(appearance: Settings['appearance'], backgroundColor: string): void;
   hideSplashScreen(): void;
+  /** Stops the screen from locking by itself. Returns the function that allows it again. */
+  keepScreenOn(): () => void;
+  setScreenReaderFocus(view: HostInstance): void;
 }

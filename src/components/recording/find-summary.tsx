@@ -11,6 +11,7 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
+import { OverlayTitle } from '@/components/ui/overlay-title';
 import { StatBox } from '@/components/ui/stat-box';
 import { Text } from '@/components/ui/text';
 import { TwoColumnGrid } from '@/components/ui/two-column-grid';
@@ -47,9 +48,7 @@ export function FindSummary({ find, isVisible, onClose }: FindSummaryProps): Rea
       <View style={styles.header}>
         <SpeciesIcon speciesId={find.speciesId} size={SIZES.touchTarget} />
         <View style={styles.names}>
-          <Text role="heading" variant="heading">
-            {name}
-          </Text>
+          <OverlayTitle>{name}</OverlayTitle>
           <ScientificName taxon={find} variant="subhead" />
         </View>
         <IconButton icon={X} label={t('common.actions.close')} onPress={onClose} />

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { ConfirmContext, type Confirmation } from '@/hooks/use-confirm';
 
 import { Button } from './button';
 import { Dialog } from './dialog';
 import { OverlayHost } from './overlay';
+import { OverlayTitle } from './overlay-title';
 import { Text } from './text';
 
 interface ConfirmRequest extends Confirmation {
@@ -55,13 +55,10 @@ interface ConfirmDialogProps {
 function ConfirmDialog({ request, onAnswer }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const { isVisible, title, message, confirmLabel, cancelLabel, isDestructive } = request;
-  useAnnouncement(isVisible ? title : undefined);
   return (
     <Dialog isVisible={isVisible} label={title} onClose={() => onAnswer(false)}>
       <View style={styles.texts}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
+        <OverlayTitle>{title}</OverlayTitle>
         {message ? (
           <Text variant="subhead" color="onSurfaceVariant">
             {message}

@@ -8,6 +8,7 @@ export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
   const { colors } = useTheme();
   return (
     <Pressable
+      accessible={false}
       aria-hidden
       tabIndex={-1}
       onPress={onPress}

@@ -86,7 +86,7 @@ function SheetPanel({
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <View style={styles.grabber} />
-            <TitleBar title={title} subtitle={subtitle}>
+            <TitleBar isInOverlay title={title} subtitle={subtitle}>
               <IconButton icon={X} label={t('common.actions.close')} onPress={onClose} />
             </TitleBar>
           </View>

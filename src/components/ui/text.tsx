@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
@@ -13,7 +13,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figure: 1.6,
 };
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   /** Defaults to `onSurfaceVariant` for captions and labels, and to `onSurface` otherwise. */
   color?: ColorName;

@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING, type TextVariant } from '@/constants/theme';
 
+import { OverlayTitle } from './overlay-title';
 import { Text } from './text';
 
 interface TitleBarProps {
   title?: string;
   subtitle?: string;
   titleVariant?: TextVariant;
+  isInOverlay?: boolean;
   leading?: ReactNode;
   /** The buttons after the title. */
   children?: ReactNode;
@@ -18,17 +20,19 @@ export function TitleBar({
   title,
   subtitle,
   titleVariant = 'title',
+  isInOverlay = false,
   leading,
   children,
 }: TitleBarProps): ReactNode {
+  const Title = isInOverlay ? OverlayTitle : Text;
   return (
     <View style={styles.bar}>
       {leading}
       <View style={styles.texts}>
         {title ? (
-          <Text role="heading" variant={titleVariant} numberOfLines={2}>
+          <Title role="heading" variant={titleVariant} numberOfLines={2}>
             {title}
-          </Text>
+          </Title>
         ) : null}
         {subtitle ? (
           <Text variant="subhead" color="onSurfaceVariant" numberOfLines={3}>

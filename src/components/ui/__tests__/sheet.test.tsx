@@ -2,8 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { TRANSITION_DURATION_MS } from '@/constants/theme';
 import { useConfirm } from '@/hooks/use-confirm';
 
+import { advanceTime } from '../../../../test/support/render-app';
 import { renderScreen } from '../../../../test/support/render-screen';
 import { ActionMenu } from '../action-menu';
 import { SelectField } from '../select-field';
@@ -40,6 +42,16 @@ it('hides the screen from screen readers while a sheet is open', async () => {
 
   expect(screen.getByRole('radio', { name: 'Larva' })).toBeChecked();
   expect(screen.queryByRole('button', { name: 'Stage: Larva' })).toBeNull();
+});
+
+it('moves the screen reader to the title of a sheet that has opened', async () => {
+  const { runtime, user } = await renderScreen(<StageField />);
+  const setFocus = jest.spyOn(runtime.services.system, 'setScreenReaderFocus');
+
+  await user.press(getButton('Stage: Larva'));
+  await advanceTime(TRANSITION_DURATION_MS);
+
+  expect(setFocus.mock.calls.map(([title]) => title.props.children)).toEqual(['Stage']);
 });
 
 it('closes a dropdown on a choice and shows it', async () => {
