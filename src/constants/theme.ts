@@ -120,6 +120,12 @@ export const OPACITIES = { pressed: 0.65, disabled: 0.45, scrim: 0.6 } as const;
 /** For `boxShadow`, on whatever floats above a map or a list. */
 export const FLOATING_SHADOW = '0 4px 14px rgba(0, 0, 0, 0.22)';
 
+/**
+ * Above this font scale, layouts drop to one column. Text that is fixed over the content, such as a
+ * title bar or the map's panels, stops growing here so that the content stays visible.
+ */
+export const LARGE_FONT_SCALE = 1.3;
+
 export const TRANSITION_DURATION_MS = 220;
 
 export const FONTS = {

@@ -16,8 +16,6 @@ import { useTheme } from '@/hooks/use-theme';
 
 const CONTROL_HEIGHT = 68;
 const SIDE_BUTTON_WIDTH = 62;
-/** Larger side labels would leave no room for "Add find". Their icons carry the meaning too. */
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface RecordingControlsProps {
   isPaused: boolean;
@@ -72,7 +70,7 @@ function SideButton({ icon, label, color, background, onPress }: SideButtonProps
   return (
     <Touchable onPress={onPress} style={[styles.side, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={color} />
-      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+      <Text variant="captionStrong" color={color}>
         {label}
       </Text>
     </Touchable>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorNotice } from '@/components/ui/notice';
+import { FontScaleLimit } from '@/components/ui/text';
 import { FLOATING_SHADOW, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useRecordingMap } from '@/hooks/use-recording-map';
 import { createStylesHook } from '@/hooks/use-theme';
@@ -39,7 +40,9 @@ export function RecordingView({ transectId, onEnd }: RecordingViewProps): ReactN
         onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
         style={[styles.top, { paddingTop: insets.top + SPACING.sm }]}
       >
-        <StatusCard findCount={finds?.length} />
+        <FontScaleLimit>
+          <StatusCard findCount={finds?.length} />
+        </FontScaleLimit>
         <ScrollView alwaysBounceVertical={false} style={styles.notices}>
           {findsError ? <ErrorNotice error={findsError} /> : <RecordingNotice />}
         </ScrollView>
@@ -56,13 +59,15 @@ export function RecordingView({ transectId, onEnd }: RecordingViewProps): ReactN
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
         style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }]}
       >
-        {finds && <TallyChips finds={finds} />}
-        <RecordingControls
-          isPaused={isPaused}
-          onTogglePause={togglePause}
-          onAddFind={() => router.navigate({ pathname: '/find/new', params: { transectId } })}
-          onEnd={onEnd}
-        />
+        <FontScaleLimit>
+          {finds && <TallyChips finds={finds} />}
+          <RecordingControls
+            isPaused={isPaused}
+            onTogglePause={togglePause}
+            onAddFind={() => router.navigate({ pathname: '/find/new', params: { transectId } })}
+            onEnd={onEnd}
+          />
+        </FontScaleLimit>
       </View>
       {summaryFind && (
         <FindSummary

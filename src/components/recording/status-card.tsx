@@ -63,11 +63,13 @@ export function StatusCard({ findCount }: { findCount: number | undefined }): Re
 }
 
 function Figure({ label, value }: { label: string; value: string }): ReactNode {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>
       <Text variant="label">{label}</Text>
-      <Text variant={width < MIN_LARGE_FIGURE_WIDTH ? 'figure' : 'figureLarge'}>{value}</Text>
+      <Text variant={width / fontScale < MIN_LARGE_FIGURE_WIDTH ? 'figure' : 'figureLarge'}>
+        {value}
+      </Text>
     </View>
   );
 }

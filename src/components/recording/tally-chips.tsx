@@ -5,7 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SpeciesIcon } from '@/components/species/species-icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { LARGE_FONT_SCALE, RADII, SIZES, SPACING } from '@/constants/theme';
 import type { Find } from '@/domain/find';
 import { listTallies, type Tally } from '@/domain/tally';
 import { useLocalName } from '@/hooks/use-local-name';
@@ -57,6 +57,7 @@ function TallyChip({ tally: { lastFind, individualCount }, onPress }: TallyChipP
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const totalWidth = TOTAL_WIDTH * Math.min(fontScale, LARGE_FONT_SCALE);
   const { speciesId, identification, stage, dataType } = lastFind;
   const name = useLocalName()(speciesId);
   const details = [
@@ -78,7 +79,7 @@ function TallyChip({ tally: { lastFind, individualCount }, onPress }: TallyChipP
           {details.join(' · ')}
         </Text>
       </View>
-      <Text variant="figureMedium" align="right" style={{ minWidth: TOTAL_WIDTH * fontScale }}>
+      <Text variant="figureMedium" align="right" style={{ minWidth: totalWidth }}>
         {individualCount}
       </Text>
       <View style={styles.increment}>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { FontScaleLimit, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import type { TransectSummary } from '@/database/transect-summaries';
@@ -58,14 +58,16 @@ export function TransectCard({ summary }: { summary: TransectSummary }): ReactNo
         </View>
       )}
       <View style={styles.topRow}>
-        <Text variant="captionStrong" color="onPicture" style={styles.date}>
-          {formatDate(startedAt)}
-        </Text>
-        <View style={[styles.badge, isOpen && styles.openBadge]}>
-          <Text variant="captionStrong" color={isOpen ? 'onAccent' : 'onPicture'}>
-            {t(getStatusLabelKey({ status, source }))}
+        <FontScaleLimit>
+          <Text variant="captionStrong" color="onPicture" style={styles.date}>
+            {formatDate(startedAt)}
           </Text>
-        </View>
+          <View style={[styles.badge, isOpen && styles.openBadge]}>
+            <Text variant="captionStrong" color={isOpen ? 'onAccent' : 'onPicture'}>
+              {t(getStatusLabelKey({ status, source }))}
+            </Text>
+          </View>
+        </FontScaleLimit>
       </View>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import { FLOATING_SHADOW, RADII, SIZES, SPACING, type ColorName } from '@/consta
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
-import { Text } from './text';
+import { FontScaleLimit, Text } from './text';
 import { Touchable } from './touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'quiet' | 'destructive';
@@ -74,7 +74,11 @@ export const FLOATING_BUTTON_CLEARANCE = SIZES.control + 2 * SPACING.lg;
 
 /** The main action of a tab, over the bottom right corner of its parent. */
 export function FloatingButton(props: Omit<ButtonProps, 'variant' | 'style'>): ReactNode {
-  return <Button {...props} style={styles.floating} />;
+  return (
+    <FontScaleLimit>
+      <Button {...props} style={styles.floating} />
+    </FontScaleLimit>
+  );
 }
 
 const styles = StyleSheet.create({

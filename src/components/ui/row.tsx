@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { SIZES, SPACING, type IconColorName } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { Icon, RoundIcon } from './icon';
 import { Text } from './text';
@@ -38,9 +39,11 @@ export function Row({
   onPress,
   ...accessibilityProps
 }: RowProps): ReactNode {
+  // The icon is decorative, and large words need its width.
+  const hasIcon = !useHasLargeText() && icon !== undefined;
   const content = (
     <>
-      {icon ? <RoundIcon icon={icon} color={isDestructive ? 'rose' : iconColor} /> : leading}
+      {hasIcon ? <RoundIcon icon={icon} color={isDestructive ? 'rose' : iconColor} /> : leading}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={isDestructive ? 'error' : 'onSurface'}>
           {title}

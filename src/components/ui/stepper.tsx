@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   label: { flexGrow: 1 },
-  controls: { flexDirection: 'row' },
+  controls: { flexDirection: 'row', alignItems: 'center' },
   input: {
     minHeight: SIZES.touchTarget,
     fontFamily: FONTS.mono,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING, type TextVariant } from '@/constants/theme';
 
 import { OverlayTitle } from './overlay-title';
-import { Text } from './text';
+import { FontScaleLimit, Text } from './text';
 
 interface TitleBarProps {
   title?: string;
@@ -29,16 +29,18 @@ export function TitleBar({
     <View style={styles.bar}>
       {leading}
       <View style={styles.texts}>
-        {title ? (
-          <Title role="heading" variant={titleVariant} numberOfLines={2}>
-            {title}
-          </Title>
-        ) : null}
-        {subtitle ? (
-          <Text variant="subhead" color="onSurfaceVariant" numberOfLines={3}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <FontScaleLimit>
+          {title ? (
+            <Title role="heading" variant={titleVariant} numberOfLines={2}>
+              {title}
+            </Title>
+          ) : null}
+          {subtitle ? (
+            <Text variant="subhead" color="onSurfaceVariant" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </FontScaleLimit>
       </View>
       {children ? <View style={styles.buttons}>{children}</View> : null}
     </View>

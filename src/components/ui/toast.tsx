@@ -10,7 +10,7 @@ import { SetToastContext, type Toast, type ToastOffset } from '@/hooks/use-toast
 import { Icon } from './icon';
 import { KeyboardAvoider } from './keyboard-avoider';
 import { TONE_ICONS } from './notice';
-import { Text } from './text';
+import { FontScaleLimit, Text } from './text';
 import { Touchable } from './touchable';
 
 const SHORT_DURATION_MS = 3500;
@@ -54,7 +54,9 @@ export function ToastOutlet({ offset }: { offset: ToastOffset }): ReactNode {
             { marginBottom: insets.bottom + offset.bottom, marginRight: SPACING.lg + offset.right },
           ]}
         >
-          <ToastContent {...current} />
+          <FontScaleLimit>
+            <ToastContent {...current} />
+          </FontScaleLimit>
         </View>
       )}
     </KeyboardAvoider>
@@ -110,5 +112,5 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: 'none',
   },
   message: { flex: 1 },
-  action: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  action: { justifyContent: 'center', paddingRight: SPACING.lg },
 }));
