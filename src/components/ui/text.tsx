@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { createContext, use, type ReactNode, type Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { LARGE_FONT_SCALE, TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
@@ -13,7 +13,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figure: 1.6,
 };
 
-export const IsFontScaleLimitedContext = createContext(false);
+const IsFontScaleLimitedContext = createContext(false);
 
 /** Stops the texts in `children` from growing beyond `LARGE_FONT_SCALE`. */
 export function FontScaleLimit({ children }: { children: ReactNode }): ReactNode {
