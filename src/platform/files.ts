@@ -4,6 +4,7 @@ import type { FileService } from '@/services/files';
 
 const DOCUMENT_DIRECTORY_URI = Paths.document.uri;
 const CACHE_DIRECTORY_URI = Paths.cache.uri;
+const READ_CHUNK_BYTES = 4 * 1024 * 1024;
 
 /**
  * Percent-encodes the plain names that follow a storage root. Unencoded, "#" and "?" would cut a
@@ -29,6 +30,20 @@ function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+/** `File.bytes` holds the file twice on Android's Java heap, which a large archive overflows. */
+function readInChunks(file: File): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    const bytes = new Uint8Array(file.size);
+    for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTES) {
+      bytes.set(handle.readBytes(READ_CHUNK_BYTES), offset);
+    }
+    return bytes;
+  } finally {
+    handle.close();
+  }
+}
+
 export const fileService: FileService = {
   documentDirectoryUri: DOCUMENT_DIRECTORY_URI,
   cacheDirectoryUri: CACHE_DIRECTORY_URI,
@@ -41,7 +56,7 @@ export const fileService: FileService = {
     const file = getStorageFile(uri);
     return file.exists ? file.size : null;
   },
-  readFile: async (uri) => getStorageFile(uri).bytes(),
+  readFile: async (uri) => readInChunks(getStorageFile(uri)),
   async openWriter(uri) {
     const file = getStorageFile(uri);
     file.create({ overwrite: true });

@@ -15,7 +15,10 @@ function parseUri(uri: string) {
   return new URL(uri).href;
 }
 
-export const FileMode = { WriteOnly: 'w' };
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
+
+/** Stands for Android's Java heap, through which every read passes. */
+export const MAX_READ_BYTES = 10_000_000;
 
 export class File {
   uri: string;
@@ -36,10 +39,6 @@ export class File {
     return contentsByUri.get(this.uri)?.length ?? null;
   }
 
-  async bytes() {
-    return contentsByUri.get(this.uri);
-  }
-
   create({ overwrite = false } = {}) {
     if (this.exists && !overwrite) throw createCodedError('ERR_UNABLE_TO_CREATE');
     contentsByUri.set(this.uri, new Uint8Array());
@@ -49,7 +48,13 @@ export class File {
     if (!this.exists) throw new Error(`No such file: ${this.uri}`);
     const writeBytes = (bytes: Uint8Array) =>
       contentsByUri.set(this.uri, Uint8Array.of(...contentsByUri.get(this.uri), ...bytes));
-    return { writeBytes, close() {} };
+    let offset = 0;
+    const readBytes = (byteCount: number) => {
+      if (byteCount > MAX_READ_BYTES) throw new Error(`OutOfMemoryError: ${byteCount} bytes`);
+      offset += byteCount;
+      return contentsByUri.get(this.uri).slice(offset - byteCount, offset);
+    };
+    return { readBytes, writeBytes, close() {} };
   }
 
   delete() {

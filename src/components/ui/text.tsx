@@ -20,7 +20,7 @@ export function FontScaleLimit({ children }: { children: ReactNode }): ReactNode
   return <IsFontScaleLimitedContext value>{children}</IsFontScaleLimitedContext>;
 }
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
   variant?: TextVariant;
   /** Defaults to `onSurfaceVariant` for captions and labels, and to `onSurface` otherwise. */

@@ -1,4 +1,4 @@
-import { contentsByUri } from '../../../test/support/expo-file-system';
+import { contentsByUri, MAX_READ_BYTES } from '../../../test/support/expo-file-system';
 import { fileService } from '../files';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/support/expo-file-system'));
@@ -31,6 +31,15 @@ test('a writer replaces the file with its chunks', async () => {
   await writeChunks(`${DIRECTORY_URI}a`, [9, 9, 9, 9]);
   await writeChunks(`${DIRECTORY_URI}a`, [1], [2, 3]);
   expect(await fileService.readFile(`${DIRECTORY_URI}a`)).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+test('a file larger than one native read is read whole', async () => {
+  const content = new Uint8Array(Buffer.alloc(MAX_READ_BYTES + 1, 'archive'));
+  contentsByUri.set(`${DIRECTORY_URI}a`, content);
+
+  const bytes = await fileService.readFile(`${DIRECTORY_URI}a`);
+
+  expect(Buffer.compare(bytes, content)).toBe(0);
 });
 
 test('a move never replaces its destination', async () => {
