@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
-import type { TileLayer } from '@/services/map-view';
+import type { TileLayer, TileLoad } from '@/services/map-view';
 import { defineStoredValue } from '@/state/stored-value';
 
 import { useIsForeground } from './use-is-foreground';
@@ -22,7 +22,7 @@ export interface BaseMap {
   isGridVisible: boolean;
   hasTimedOut: boolean;
   selectLayer: (layer: MapLayer) => void;
-  markTilesLoaded: () => void;
+  markTilesLoaded: (load: TileLoad) => void;
 }
 
 /** Chooses between tiles and the grid. The user's choice is remembered, and a timeout is not. */
@@ -31,6 +31,7 @@ export function useBaseMap(): BaseMap {
   const isForeground = useIsForeground();
   const [layer, setLayer] = useState(() => storedLayer.read(keyValueStore) ?? 'satellite');
   const [tileStatus, setTileStatus] = useState<'loading' | 'loaded' | 'timedOut'>('loading');
+  const [hasSelectedLayer, setHasSelectedLayer] = useState(false);
 
   const hasTileLayers = TileMapView !== null;
   const hasTimedOut = tileStatus === 'timedOut';
@@ -51,10 +52,14 @@ export function useBaseMap(): BaseMap {
     hasTimedOut,
     selectLayer(selectedLayer) {
       setLayer(selectedLayer);
+      setHasSelectedLayer(true);
       // A tile view that is already mounted reports no second load.
       if (tileLayer === null) setTileStatus('loading');
       storedLayer.write(keyValueStore, selectedLayer);
     },
-    markTilesLoaded: () => setTileStatus('loaded'),
+    markTilesLoaded({ mayBeBlank }) {
+      // A user who has just asked for tiles sees the result, which may be cached imagery.
+      if (!mayBeBlank || hasSelectedLayer) setTileStatus('loaded');
+    },
   };
 }

@@ -1,5 +1,6 @@
+import { getNetworkStateAsync } from 'expo-network';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Camera as GoogleCamera } from 'react-native-maps';
 
 import { CAMERA_ANIMATION_MS } from '@/constants/map';
@@ -60,6 +61,12 @@ export function GoogleMapView({
     onCameraChange({ lat: latitude, lon: longitude, zoom: camera.zoom ?? zoom });
   }
 
+  async function handleMapLoad(): Promise<void> {
+    // Android reports only tiles that have loaded. iOS also reports those that have failed.
+    const mayBeBlank = Platform.OS === 'ios' && !(await getNetworkStateAsync()).isConnected;
+    onTilesLoad({ mayBeBlank });
+  }
+
   function handleMarkerPress(marker: MapMarker): void {
     setMarkerPressCount((count) => count + 1);
     onMarkerPress?.(marker);
@@ -85,7 +92,7 @@ export function GoogleMapView({
       showsMyLocationButton={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onMapLoaded={() => onTilesLoad()}
+      onMapLoaded={() => void handleMapLoad()}
       onRegionChangeStart={(_region, { isGesture }) => handleMoveStart(isGesture)}
       onRegionChangeComplete={() => void handleMoveEnd()}
     >

@@ -39,9 +39,14 @@ export interface MapViewProps {
   onMarkerPress?: (marker: MapMarker) => void;
 }
 
+export interface TileLoad {
+  /** The tiles may all have failed, and such a map may not draw the trace either. */
+  mayBeBlank: boolean;
+}
+
 export interface TileMapViewProps extends MapViewProps {
   layer: TileLayer;
   colorScheme: 'light' | 'dark';
   /** Called once the base map is drawn. It may never be called, since tile errors have no event. */
-  onTilesLoad: () => void;
+  onTilesLoad: (load: TileLoad) => void;
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
 import type { Coordinate } from '@/domain/geodesy';
-import type { TileMapViewProps } from '@/services/map-view';
+import type { TileLoad, TileMapViewProps } from '@/services/map-view';
 
 function formatCoordinate({ lat, lon }: Coordinate) {
   return `${lat.toFixed(6)},${lon.toFixed(6)}`;
@@ -45,8 +45,11 @@ export function OfflineMapView({
 }
 
 /** The same map, whose tiles load at once. */
-export function FakeMapView(props: TileMapViewProps) {
+export function FakeMapView({
+  mayBeBlank = false,
+  ...props
+}: TileMapViewProps & Partial<TileLoad>) {
   const { onTilesLoad } = props;
-  useEffect(() => onTilesLoad(), [onTilesLoad]);
+  useEffect(() => onTilesLoad({ mayBeBlank }), [onTilesLoad, mayBeBlank]);
   return <OfflineMapView {...props} />;
 }

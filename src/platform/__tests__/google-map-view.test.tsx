@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getNetworkStateAsync } from 'expo-network';
 import { PixelRatio, Platform } from 'react-native';
 
 import { getMetresPerDp } from '@/domain/map-camera';
@@ -6,6 +7,10 @@ import { getMetresPerDp } from '@/domain/map-camera';
 import { GoogleMapView } from '../google-map-view';
 
 const mockMap = { animateCamera: jest.fn(), setCamera: jest.fn(), getCamera: jest.fn() };
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+}));
 
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
@@ -90,6 +95,16 @@ test.each([
   const { onTilesLoad } = renderMap();
   await emitMapEvent(eventName);
   expect(onTilesLoad).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+test.each([
+  [true, false],
+  [false, isIos],
+])('with isConnected %s, a load reports mayBeBlank %s', async (isConnected, mayBeBlank) => {
+  jest.mocked(getNetworkStateAsync).mockResolvedValueOnce({ isConnected });
+  const { onTilesLoad } = renderMap();
+  await emitMapEvent('onMapLoaded');
+  expect(onTilesLoad).toHaveBeenCalledWith({ mayBeBlank });
 });
 
 describe('the camera', () => {

@@ -77,6 +77,10 @@ async function renderMap(TileMapView, initialProps = {}) {
   };
 }
 
+function BlankMapView(props) {
+  return <FakeMapView {...props} mayBeBlank />;
+}
+
 async function selectLayer(map, name: string) {
   await map.press(/^Base map/);
   await map.press(name, 'radio');
@@ -100,6 +104,18 @@ describe('the base map', () => {
     await advanceTime(TILE_TIMEOUT_MS);
     expect(screen.getByTestId('fake-map')).toBeVisible();
     expect(screen.queryByTestId('grid-map')).toBeNull();
+  });
+
+  test('keeps the trace on the grid when the loaded tiles may be blank', async () => {
+    await renderMap(BlankMapView);
+    expect(screen.getByTestId('map-trace', HIDDEN).props.d).toMatch(/^M.+L/);
+  });
+
+  test('shows tiles that may be blank once the user asks for them', async () => {
+    const map = await renderMap(BlankMapView);
+    await advanceTime(TILE_TIMEOUT_MS);
+    await selectLayer(map, 'Satellite');
+    expect(screen.getByTestId('fake-map')).toBeVisible();
   });
 
   test('falls back to the grid after the timeout, and says so', async () => {
