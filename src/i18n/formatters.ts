@@ -26,7 +26,7 @@ export interface Formatters {
   formatAccuracy(accuracyM: number): string;
   /** "0:42:17" */
   formatElapsedTime(durationMs: number): string;
-  /** "1 h 58 min", "16 min" or "40 s" */
+  /** "1 h 58 min", "2 h", "16 min" or "40 s" */
   formatDuration(durationMs: number): string;
   /** "43.87412° N 19.41087° E", with a decimal point in every locale. */
   formatCoordinates(position: { lat: number; lon: number }): string;
@@ -35,6 +35,9 @@ export interface Formatters {
   /** "3 min ago" or "5 days ago" */
   formatAge(ageMs: number): string;
 }
+
+/** Stands for a figure that is unknown, which is not the same as zero. */
+export const NO_VALUE = '–';
 
 const SERBIAN_PATTERNS = {
   date: 'd. MMM yyyy.',
@@ -92,6 +95,7 @@ function formatElapsedTime(durationMs: number): string {
 
 function formatDuration(durationMs: number): string {
   const { hours, minutes, seconds } = splitDuration(durationMs);
+  if (hours > 0 && minutes === 0) return appendUnit(hours, 'h');
   if (hours > 0) return `${appendUnit(hours, 'h')} ${appendUnit(minutes, 'min')}`;
   return minutes > 0 ? appendUnit(minutes, 'min') : appendUnit(seconds, 's');
 }

@@ -63,6 +63,6 @@ test('a copy of the wrong size does not count as saved', async () => {
   jest.spyOn(app.services.documents, 'copyToDirectory').mockResolvedValue(1);
   await pressButton(app, 'Back up now');
   await pressButton(app, 'Save to folder');
-  expect(await screen.findByText(/could not be saved to that folder/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn’t be saved to that folder/)).toBeOnTheScreen();
   expect(await readLastBackupTime(app)).toBeNull();
 });

@@ -33,7 +33,7 @@ test('a drag pans the markers, and the overview brings them back', async ({ page
   await expect.poll(getMovedDistance).toBeGreaterThan(90);
   await page.mouse.up();
 
-  await page.getByRole('button', { name: 'Show the whole route' }).click();
+  await page.getByRole('button', { name: 'Show the whole trace' }).click();
   await expect.poll(getMovedDistance).toBeCloseTo(0, 0);
 });
 

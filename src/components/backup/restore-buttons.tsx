@@ -19,7 +19,9 @@ export function RestoreButtons({
         <Button icon={FolderOpen} label={t('backup.restore.chooseFiles')} onPress={chooseFiles} />
       );
     case 'blocked':
-      return <Button label={t('backup.restore.openMap')} onPress={() => router.navigate('/map')} />;
+      return (
+        <Button label={t('transect.actions.openMap')} onPress={() => router.navigate('/map')} />
+      );
     case 'confirming': {
       const { restore } = step;
       return (

@@ -69,6 +69,7 @@ describe('durations', () => {
     [40_000, '40 s'],
     [3_599_999, '59 min'],
     [7_080_000, '1 h 58 min'],
+    [7_200_000, '2 h'],
   ])('give %i ms as %s', (durationMs, expected) => {
     expect(toPlainSpaces(english.formatDuration(durationMs))).toBe(expected);
   });

@@ -1,8 +1,15 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
 import { ENGLISH } from '../locales/en';
 import { SERBIAN_CYRILLIC } from '../locales/sr';
 
 const PLURAL_SUFFIX = /_(one|few|other)$/;
 const PLACEHOLDER = /\{\{.*?\}\}/g;
+const KEY = /(?<=['"`])[a-z]+\.(?:[\w.]|\$\{.*?\})+(?=['"`])/g;
+/** The dotted strings in domain/ are error codes. */
+const SKIPPED_SOURCE = /__tests__|^domain/;
+const SOURCE_PATH = path.resolve(__dirname, '../..');
 
 function flattenTexts(texts: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(texts).flatMap(([name, value]) =>
@@ -18,6 +25,15 @@ function listKeysWhere(
   isMatch: (text: string, key: string) => boolean,
 ) {
   return [...texts].filter(([key, text]) => isMatch(text, key)).map(([key]) => key);
+}
+
+/** Returns a pattern per dotted string in src/. A `${…}` in it matches any part of a key. */
+function listKeyPatterns() {
+  return fs
+    .readdirSync(SOURCE_PATH, { recursive: true, encoding: 'utf8' })
+    .filter((name) => /\.tsx?$/.test(name) && !SKIPPED_SOURCE.test(name))
+    .flatMap((name) => fs.readFileSync(path.join(SOURCE_PATH, name), 'utf8').match(KEY) ?? [])
+    .map((key) => new RegExp(`^${key.replace(/\$\{.*?\}/g, '.+')}$`));
 }
 
 function listPlaceholders(text = '') {
@@ -46,6 +62,16 @@ it('gives every Serbian form the placeholders of the English "other" form', () =
     listPlaceholders(englishTexts.get(key.replace(PLURAL_SUFFIX, '_other')));
 
   expect(listKeysWhere(serbianTexts, hasOtherPlaceholders)).toEqual([]);
+});
+
+it('has no key that the source never names', () => {
+  const patterns = listKeyPatterns();
+  // Error keys are derived from the error codes, which the compiler checks.
+  const isUnused = (_text: string, key: string) =>
+    !key.includes('.errors.') &&
+    !patterns.some((pattern) => pattern.test(key.replace(PLURAL_SUFFIX, '')));
+
+  expect(listKeysWhere(englishTexts, isUnused)).toEqual([]);
 });
 
 it('has no empty text', () => {

@@ -79,7 +79,7 @@ test('shows a failed save, and keeps the file for another try', async () => {
   jest.spyOn(services.documents, 'copyToDirectory').mockRejectedValueOnce(new Error('EACCES'));
   await chooseRadio(/^GPX/);
   await pressButton('Save to folder');
-  await screen.findByText(/could not be saved to that folder/);
+  await screen.findByText(/couldn’t be saved to that folder/);
   await pressButton('Save to folder');
   expect(await screen.findByText('Saved to the folder')).toBeOnTheScreen();
 });
