@@ -39,11 +39,15 @@ export function listSpeciesSections(
   return sections.filter(({ data }) => data.length > 0);
 }
 
-/** A genus with one species in the catalog is offered only for a query such as "Bufo sp". */
+/**
+ * Unless the query asks for a genus, as "Bufo sp" does, genera follow the species, and a genus with
+ * one species in the catalog is left out.
+ */
 function listMatches(query: string): Species[] {
   const matches = searchSpecies(query);
   if (GENUS_QUERY_PATTERN.test(query)) return matches;
-  return matches.filter((entry) => !isGenusId(entry.id) || countGenusSpecies(entry) > 1);
+  const genera = matches.filter((entry) => isGenusId(entry.id) && countGenusSpecies(entry) > 1);
+  return [...matches.filter((entry) => !isGenusId(entry.id)), ...genera];
 }
 
 function countGenusSpecies(entry: Species): number {

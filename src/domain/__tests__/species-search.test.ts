@@ -72,6 +72,11 @@ describe('listSpeciesSections', () => {
     expect(listIds({ query: 'vipera' }).results).toContain('vipera-sp');
   });
 
+  it('lists a genus after its species, though its name matches better', () => {
+    const { results } = listIds({ query: 'daždev' });
+    expect(results).toEqual(['salamandra-salamandra', 'salamandra-atra', 'salamandra-sp']);
+  });
+
   it('offers a genus with one species only on request', () => {
     expect(listIds({ query: 'emys orb' }).results).toEqual(['emys-orbicularis']);
     expect(listIds({ query: 'coronella' }).results).toEqual(['coronella-austriaca']);
