@@ -29,6 +29,29 @@ test('empty tabs', async ({ page, phone, t, capture }) => {
   await capture('transect-missing');
 });
 
+test('tabs whose query is pending or has failed', async ({ page, phone, t, capture }) => {
+  const tabs = { home: t('common.tabs.transects'), finds: t('common.tabs.finds') };
+  await phone.launch('/settings');
+  await expect(page.getByText(t('settings.language.title'), { exact: true })).toBeVisible();
+  await phone.evaluate(({ runtime }) => {
+    runtime.database.read = () => new Promise(() => {});
+  });
+  for (const [sceneName, name] of Object.entries(tabs)) {
+    await page.getByRole('tab', { name }).click();
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await capture(`${sceneName}-loading`);
+  }
+
+  await phone.relaunch('/settings');
+  await expect(page.getByText(t('settings.language.title'), { exact: true })).toBeVisible();
+  await phone.evaluate(({ runtime }) => {
+    runtime.database.read = () => Promise.reject(new Error('disk I/O error'));
+  });
+  await page.getByRole('tab', { name: tabs.home }).click();
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await capture('home-failed');
+});
+
 test('filled tabs', async ({ page, phone, t, capture }) => {
   await phone.launch('/', { hasSampleData: true });
   await expect(page.getByText(SAMPLE_SURVEYS.pond.transect.name)).toBeVisible();
@@ -135,8 +158,6 @@ test('open transect', async ({ page, phone, t, capture }) => {
   await phone.walk(90, { bearingDeg: 130 });
   await page.getByRole('button', { name: t('common.actions.back') }).click();
   await capture('transect-recording');
-  await page.getByRole('button', { name: t('common.actions.back') }).click();
-  await capture('home-recording');
 });
 
 test('very long text and large counts', async ({ page, phone, t, capture }) => {

@@ -25,7 +25,7 @@ import { useLocalName } from '@/hooks/use-local-name';
 import { usePhotoBrowser } from '@/hooks/use-photo-browser';
 import type { FindDetail } from '@/operations/finds/find-queries';
 
-import { FindFieldRows, FindLocation, FindStatBoxes } from './find-facts';
+import { FindFieldCard, FindLocation, FindStatBoxes } from './find-facts';
 import { PhotoHero, SpeciesHero } from './find-hero';
 import { PhotoSources } from './photo-sources';
 import { PhotoViewer } from './photo-viewer';
@@ -97,16 +97,17 @@ export function FindDetailScreen({
         />
       )}
       <FindStatBoxes find={find} />
+      <SectionHeader title={t('find.detail.details')} />
+      <FindFieldCard find={find} />
+      {find.notes !== null && <FindNotes notes={find.notes} />}
       <SectionHeader
         title={t('fields.label.photos')}
         count={`${photos.length}/${MAX_PHOTOS_PER_FIND}`}
       />
       <PhotoSources controls={photoControls} />
-      <SectionHeader title={t('find.detail.details')} />
-      <FindFieldRows find={find} />
       <SectionHeader title={t('find.position.title')} />
       <FindLocation find={find} transect={transect} />
-      <FindNotes find={find} />
+      <FindHistory find={find} />
       <PhotoViewer photos={photos} browser={browser} onDelete={deletePhoto} />
     </Screen>
   );
@@ -131,24 +132,26 @@ function FindHeading({ find }: { find: Find }): ReactNode {
   );
 }
 
-function FindNotes({ find: { notes, createdAt, updatedAt } }: { find: Find }): ReactNode {
+function FindNotes({ notes }: { notes: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('fields.label.notes')} />
+      <Card>
+        <Text selectable>{notes}</Text>
+      </Card>
+    </>
+  );
+}
+
+function FindHistory({ find: { createdAt, updatedAt } }: { find: Find }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   return (
-    <>
-      {notes !== null && (
-        <>
-          <SectionHeader title={t('fields.label.notes')} />
-          <Card>
-            <Text selectable>{notes}</Text>
-          </Card>
-        </>
-      )}
-      <Text variant="caption" align="center">
-        {`${t('fields.label.createdAt')} ${formatDateTime(createdAt)}`}
-        {updatedAt !== createdAt && `\n${t('fields.label.updatedAt')} ${formatDateTime(updatedAt)}`}
-      </Text>
-    </>
+    <Text variant="caption" align="center">
+      {`${t('fields.label.createdAt')} ${formatDateTime(createdAt)}`}
+      {updatedAt !== createdAt && `\n${t('fields.label.updatedAt')} ${formatDateTime(updatedAt)}`}
+    </Text>
   );
 }
 

@@ -11,6 +11,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { StatBox } from '@/components/ui/stat-box';
 import { Text } from '@/components/ui/text';
 import { TwoColumnGrid } from '@/components/ui/two-column-grid';
+import { ValueCard } from '@/components/ui/value-card';
 import { SPACING } from '@/constants/theme';
 import { FIND_ENUM_NAMES, type Find } from '@/domain/find';
 import { getMgrsSquare } from '@/domain/mgrs';
@@ -18,9 +19,9 @@ import { UNKNOWN_SPECIES_ID } from '@/domain/taxon';
 import type { Transect } from '@/domain/transect';
 import { useFormatters } from '@/hooks/use-formatters';
 import { getEnumLabel } from '@/i18n/enum-labels';
+import { NO_VALUE } from '@/i18n/formatters';
 
 const MAP_HEIGHT = 160;
-const NO_VALUE = '–';
 
 export function FindStatBoxes({ find }: { find: Find }): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export function FindStatBoxes({ find }: { find: Find }): ReactNode {
         caption={t('find.detail.squareSize')}
       />
       <StatBox
-        label={t('fields.label.altitudeM')}
+        label={t('find.detail.altitude')}
         value={altitudeM === null ? NO_VALUE : formatMeters(altitudeM)}
         caption={t(altitudeM === null ? 'find.detail.notRecorded' : 'find.detail.aboveSeaLevel')}
       />
@@ -52,27 +53,19 @@ export function FindStatBoxes({ find }: { find: Find }): ReactNode {
   );
 }
 
-export function FindFieldRows({ find }: { find: Find }): ReactNode {
+/** The find's choices, in the same positions as in the form. */
+export function FindFieldCard({ find }: { find: Find }): ReactNode {
   const { t } = useTranslation();
-  return (
-    <RowGroup>
-      {find.speciesId !== UNKNOWN_SPECIES_ID && (
-        <Row
-          accessible
-          title={t('fields.label.identification')}
-          trailing={t(`fields.identification.${find.identification}`)}
-        />
-      )}
-      {FIND_ENUM_NAMES.map((name) => (
-        <Row
-          key={name}
-          accessible
-          title={t(`fields.label.${name}`)}
-          trailing={getEnumLabel(t, name, find[name])}
-        />
-      ))}
-    </RowGroup>
-  );
+  const fields = FIND_ENUM_NAMES.map((name) => ({
+    label: t(`fields.label.${name}`),
+    value: getEnumLabel(t, name, find[name]),
+  }));
+  const identification = {
+    label: t('fields.label.identification'),
+    value: t(`fields.identification.${find.identification}`),
+  };
+  const hasSpecies = find.speciesId !== UNKNOWN_SPECIES_ID;
+  return <ValueCard entries={hasSpecies ? [...fields, identification] : fields} />;
 }
 
 /** The map, the coordinates and the link to the transect. */

@@ -63,6 +63,7 @@ export function NotesField({ control }: FieldProps): ReactNode {
     <TextField
       multiline
       label={t('fields.label.notes')}
+      placeholder={t('common.optional')}
       maxLength={maxLength}
       value={field.value}
       onChangeText={field.onChange}

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScientificName } from '@/components/species/scientific-name';
 import { SpeciesIcon } from '@/components/species/species-icon';
-import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
@@ -15,10 +14,14 @@ import { OverlayTitle } from '@/components/ui/overlay-title';
 import { StatBox } from '@/components/ui/stat-box';
 import { Text } from '@/components/ui/text';
 import { TwoColumnGrid } from '@/components/ui/two-column-grid';
+import { ValueCard } from '@/components/ui/value-card';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { Find } from '@/domain/find';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useLocalName } from '@/hooks/use-local-name';
+import { getEnumLabel } from '@/i18n/enum-labels';
+
+const SUMMARY_FIELD_NAMES = ['stage', 'sex', 'dataType', 'habitat'] as const;
 
 interface FindSummaryProps {
   find: Find;
@@ -30,13 +33,10 @@ export function FindSummary({ find, isVisible, onClose }: FindSummaryProps): Rea
   const { t } = useTranslation();
   const { formatTime, formatNumber } = useFormatters();
   const name = useLocalName()(find.speciesId);
-  const details = [
-    t(`fields.dataType.${find.dataType}`),
-    find.stage !== 'unknown' && t(`fields.stage.${find.stage}`),
-    find.sex !== 'unknown' && t(`fields.sex.${find.sex}`),
-    find.habitat !== 'other' && t(`fields.habitat.${find.habitat}`),
-    find.waterBody !== 'none' && t(`fields.waterBody.${find.waterBody}`),
-  ].filter((detail) => detail !== false);
+  const fields = SUMMARY_FIELD_NAMES.map((fieldName) => ({
+    label: t(`fields.label.${fieldName}`),
+    value: getEnumLabel(t, fieldName, find[fieldName]),
+  }));
 
   function openScreen(href: Href): void {
     onClose();
@@ -57,11 +57,7 @@ export function FindSummary({ find, isVisible, onClose }: FindSummaryProps): Rea
         <StatBox label={t('fields.label.abundance')} value={formatNumber(find.abundance)} />
         <StatBox label={t('recording.time')} value={formatTime(find.observedAt)} />
       </TwoColumnGrid>
-      <View style={styles.wrappingRow}>
-        {details.map((detail) => (
-          <Badge key={detail} label={detail} />
-        ))}
-      </View>
+      <ValueCard entries={fields} />
       {find.notes !== null && (
         <Text variant="subhead" numberOfLines={3}>
           {find.notes}
@@ -86,5 +82,4 @@ export function FindSummary({ find, isVisible, onClose }: FindSummaryProps): Rea
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   names: { flex: 1 },
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -41,7 +41,6 @@ function Banner({ transect }: { transect: Transect }): ReactNode {
 
   return (
     <Touchable
-      accessibilityHint={t('recording.openMapHint')}
       onPress={() => router.navigate('/map')}
       style={[styles.banner, { backgroundColor: colors[container] }]}
     >
@@ -51,9 +50,7 @@ function Banner({ transect }: { transect: Transect }): ReactNode {
         <Icon icon={state === 'paused' ? Pause : TriangleAlert} color={content} />
       )}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {transect.name}
-        </Text>
+        <Text variant="bodyStrong">{t('recording.returnToMap')}</Text>
         <Text variant="caption" color={content}>
           {`${stateLabel} · `}
           <Text variant="figureSmall" color={content}>

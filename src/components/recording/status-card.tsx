@@ -15,6 +15,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordingStatus, type IdleReason } from '@/hooks/use-recording-status';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
+import { NO_VALUE } from '@/i18n/formatters';
 
 import { AccuracyBadge } from './accuracy-badge';
 
@@ -54,7 +55,7 @@ export function StatusCard({ findCount }: { findCount: number | undefined }): Re
         <Figure label={t('recording.distance')} value={formatKilometers(status.distanceM)} />
         <Figure
           label={t('recording.finds')}
-          value={findCount === undefined ? '–' : formatNumber(findCount)}
+          value={findCount === undefined ? NO_VALUE : formatNumber(findCount)}
         />
       </View>
       {status.idleReason && <IdleStrip reason={status.idleReason} />}

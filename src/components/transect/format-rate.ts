@@ -1,7 +1,4 @@
-import type { Formatters } from '@/i18n/formatters';
-
-/** Stands for a figure that is unknown, which is not the same as zero. */
-export const NO_VALUE = '–';
+import { NO_VALUE, type Formatters } from '@/i18n/formatters';
 
 /** A lower rate gets more decimals, so that it never reads as zero. */
 export function formatRate(rate: number | null, { formatNumber }: Formatters): string {

@@ -26,9 +26,10 @@ import {
 import { useFormatters } from '@/hooks/use-formatters';
 import { useLocalName } from '@/hooks/use-local-name';
 import { createStylesHook } from '@/hooks/use-theme';
+import { NO_VALUE } from '@/i18n/formatters';
 
 import { CATEGORY_COLORS, CountBar } from './count-bar';
-import { formatRate, NO_VALUE } from './format-rate';
+import { formatRate } from './format-rate';
 
 const COLLAPSED_BAR_COUNT = 8;
 

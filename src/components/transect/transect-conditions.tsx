@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Droplet from 'lucide-react-native/icons/droplet';
@@ -8,36 +7,25 @@ import Users from 'lucide-react-native/icons/users';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
-import { TwoColumnGrid } from '@/components/ui/two-column-grid';
-import { SPACING } from '@/constants/theme';
+import { ValueCard, type ValueEntry } from '@/components/ui/value-card';
 import type { Conditions, Transect } from '@/domain/transect';
 import { useFormatters } from '@/hooks/use-formatters';
 
 import { openTransectEditor } from './transect-actions';
 
-interface ConditionEntry {
-  icon: LucideIcon;
-  label: string;
-  value: string | null;
-}
-
 /** Returns the conditions that were recorded, as text. */
-function useConditionEntries(conditions: Conditions): ConditionEntry[] {
+function useConditionEntries(conditions: Conditions): ValueEntry[] {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { protocol, observerCount, airTemperatureC, waterTemperatureC, cloud, wind, rain } =
     conditions;
   const formatTemperature = (value: number | null): string | null =>
     value === null ? null : `${formatNumber(value, Number.isInteger(value) ? 0 : 1)}\u00a0°C`;
-  const entries: ConditionEntry[] = [
+  const entries: ValueEntry[] = [
     {
       icon: Footprints,
       label: t('fields.label.protocol'),
@@ -90,28 +78,7 @@ export function TransectConditions({ transect }: { transect: Transect }): ReactN
         title={t('transect.conditions.title')}
         action={{ label: t('common.actions.edit'), onPress: openEditor }}
       />
-      <Card>
-        <TwoColumnGrid>
-          {entries.map(({ icon, label, value }) => (
-            <View key={label} accessible style={styles.entry}>
-              <Icon icon={icon} color="link" />
-              <View style={styles.texts}>
-                <Text variant="caption">{label}</Text>
-                <Text variant="subheadStrong">{value}</Text>
-              </View>
-            </View>
-          ))}
-        </TwoColumnGrid>
-      </Card>
+      <ValueCard entries={entries} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  entry: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-  },
-  texts: { flex: 1 },
-});

@@ -55,6 +55,7 @@ export function TransectFields({ control }: TransectFormProps): ReactNode {
         control={control}
         name="name"
         label={t('fields.label.name')}
+        placeholder={t('transect.form.namePlaceholder')}
         maxLength={MAX_TRANSECT_NAME_LENGTH}
         invalidMessage={t('transect.form.nameRequired', { max: MAX_TRANSECT_NAME_LENGTH })}
         enterKeyHint="done"
@@ -63,6 +64,7 @@ export function TransectFields({ control }: TransectFormProps): ReactNode {
         control={control}
         name="observer"
         label={t('fields.label.observer')}
+        placeholder={t('common.optional')}
         maxLength={MAX_NOTES_LENGTH}
         autoCapitalize="words"
         enterKeyHint="done"
@@ -71,6 +73,7 @@ export function TransectFields({ control }: TransectFormProps): ReactNode {
         control={control}
         name="notes"
         label={t('fields.label.notes')}
+        placeholder={t('common.optional')}
         maxLength={MAX_NOTES_LENGTH}
         multiline
       />

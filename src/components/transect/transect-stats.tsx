@@ -8,9 +8,8 @@ import { UNKNOWN_SPECIES_ID } from '@/domain/taxon';
 import { MS_PER_MINUTE } from '@/domain/timestamp';
 import { getPausedDurationMs } from '@/domain/transect';
 import { useFormatters } from '@/hooks/use-formatters';
+import { NO_VALUE } from '@/i18n/formatters';
 import type { TransectReview } from '@/operations/review/load-transect-review';
-
-import { NO_VALUE } from './format-rate';
 
 export function TransectStats({
   review,

@@ -16,8 +16,9 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useLocalName } from '@/hooks/use-local-name';
 import { createStylesHook } from '@/hooks/use-theme';
 import { useVisitColumns, type VisitColumns } from '@/hooks/use-visit-columns';
+import { NO_VALUE } from '@/i18n/formatters';
 
-import { formatRate, NO_VALUE } from './format-rate';
+import { formatRate } from './format-rate';
 import type { VisitComparisonProps } from './visit-trend';
 
 /** Individuals by species and visit, above each visit's totals. */

@@ -13,5 +13,12 @@ export default function TransectRoute(): ReactNode {
   const { requestDeletion, isConfirmed } = useTransectDeletion();
   const review = query.data;
   if (!review) return isConfirmed ? <Screen>{null}</Screen> : <TransectFallback query={query} />;
-  return <TransectDetail review={review} onDelete={() => requestDeletion(review)} />;
+  // Ending a repeat visit reuses the earlier visit's screen. The key resets its scroll offset.
+  return (
+    <TransectDetail
+      key={review.transect.id}
+      review={review}
+      onDelete={() => requestDeletion(review)}
+    />
+  );
 }

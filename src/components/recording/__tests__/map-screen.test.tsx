@@ -56,7 +56,7 @@ describe('navigation', () => {
     const app = await renderMap();
     act(() => router.back());
     expect(app.services.location.backgroundUpdates).not.toBeNull();
-    await app.user.press(await screen.findByHintText('Opens the map'));
+    await pressButton(app, /^Back to the map/);
     expect(app.getPathname()).toBe('/map');
   });
 

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { updateInterruption } from '@/database/interruptions';
 import { insertPhotos } from '@/database/photos';
+import { MS_PER_HOUR } from '@/domain/timestamp';
+import { syncRecording } from '@/operations/recording/sync-recording';
 import { startTransect } from '@/operations/recording/transect-status';
 
 import { insertSurvey } from '../../../../dev/sample-data/survey';
@@ -63,6 +66,32 @@ describe('results', () => {
     await renderDetail({ source: 'imported', endedAt: null, activeDurationMs: null });
     expect(screen.getByText('Imported without finds')).toBeOnTheScreen();
     expect(screen.queryByText('per km')).toBeNull();
+  });
+
+  test('an unanswered interruption is left out of the rate per person-hour', async () => {
+    const transect = buildTransect({
+      status: 'paused',
+      endedAt: null,
+      observerCount: 1,
+      activeDurationMs: 15 * MS_PER_HOUR,
+    });
+    const finds = [buildFind({ transectId: transect.id, abundance: 6 })];
+    await renderApp({
+      initialUrl: `/transect/${transect.id}`,
+      prepare: async (runtime) => {
+        await runtime.database.write(async (connection) => {
+          await insertSurvey(connection, { transect, points: [], finds });
+          await updateInterruption(connection, transect.id, () => ({
+            durationMs: 14 * MS_PER_HOUR,
+            endMs: 0,
+          }));
+        });
+        await syncRecording(runtime);
+      },
+    });
+    expect(
+      await screen.findByRole('group', { name: /^6(\.0)? per person-hour/ }),
+    ).toBeOnTheScreen();
   });
 
   test('only the first rows of 2,000 finds are rendered', async () => {
@@ -183,6 +212,14 @@ describe('the open transect', () => {
     await app.walk(100);
     expect(await screen.findByText('0.30 km')).toBeOnTheScreen();
   });
+});
+
+test('the finds after the third are listed on request', async () => {
+  const finds = [1, 2, 3, 4].map((abundance) => ({ abundance }));
+  const { app } = await renderDetail({}, finds);
+  expect(screen.getAllByText(/^×\d$/)).toHaveLength(3);
+  await pressButton(app, 'Show all 4 finds');
+  expect(screen.getAllByText(/^×\d$/)).toHaveLength(4);
 });
 
 test('a link to a deleted transect says so', async () => {
