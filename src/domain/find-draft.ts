@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { findSchema } from './find';
 import { findFormValuesSchema } from './find-form';
-import { isAccurateForFind } from './fix';
+import { getFixPosition } from './find-position';
+import { isAccurateForFind, type Fix } from './fix';
 import { photoSchema, type Photo } from './photo';
 
 const { shape } = findSchema;
@@ -47,7 +48,12 @@ export function listDraftPhotos(draft: FindDraft, savedPhotos: readonly Photo[])
   return [...keptPhotos, ...listUnsavedPhotos(draft, savedPhotos)];
 }
 
-/** A last-known fix counts as inaccurate whatever its own accuracy, since the user has moved. */
+/** The user may have moved any distance since `fix`, so the position's accuracy is unknown. */
+export function createLastKnownPosition(fix: Fix, nowMs: number): DraftPosition {
+  const lastKnownAgeMs = Math.max(0, nowMs - fix.epochMs);
+  return { ...getFixPosition(fix), accuracyM: null, lastKnownAgeMs };
+}
+
 export function hasLowAccuracy({ lastKnownAgeMs, accuracyM }: DraftPosition): boolean {
   return lastKnownAgeMs !== null || (accuracyM !== null && !isAccurateForFind(accuracyM));
 }

@@ -35,9 +35,9 @@ export function isValidFix({ lat, lon, accuracyM, epochMs }: Fix): boolean {
   );
 }
 
-/** Returns whether `fix` is recent enough to position a find at `nowMs`. */
+/** Returns whether `fix` can position a find at `nowMs`. One from the future predates a clock change. */
 export function isFreshFix(fix: Fix, nowMs: number): boolean {
-  return nowMs - fix.epochMs <= MAX_FRESH_AGE_MS;
+  return Math.abs(nowMs - fix.epochMs) <= MAX_FRESH_AGE_MS;
 }
 
 /** Returns whether `accuracyM` positions a find without a "low accuracy" warning. */

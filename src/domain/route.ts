@@ -9,6 +9,8 @@ export type Route = Coordinate[][];
 export type RoutePoint = Coordinate & { id: number; segment: number };
 
 const INITIAL_TOLERANCE_M = 0.5;
+/** Bounds the time of a simplification: a longer route is sampled first. */
+const MAX_SAMPLED_VERTEX_COUNT = 6000;
 const METRES_PER_DEGREE = toRadians(EARTH_RADIUS_M);
 
 /** Groups consecutive `points` that have the same segment number. */
@@ -51,11 +53,13 @@ export function selectCoordinates(route: Route): Route {
 
 /** Reduces `route` to at most `maxVertexCount` vertices, for display only. */
 export function simplifyRoute(route: Route, maxVertexCount: number): Route {
-  if (countVertices(route) <= maxVertexCount) return route;
+  const vertexCount = countVertices(route);
+  if (vertexCount <= maxVertexCount) return route;
+  const stride = Math.ceil(vertexCount / MAX_SAMPLED_VERTEX_COUNT);
   const longitudeScale = Math.cos(toRadians(route[0]?.[0]?.lat ?? 0));
   // A segment never simplifies below two vertices, which bounds the number of segments.
   let segments = selectLargestSegments(route, Math.floor(maxVertexCount / 2)).map((segment) =>
-    segment.map(({ lat, lon }) => ({
+    sampleSegment(segment, stride).map(({ lat, lon }) => ({
       x: lon * longitudeScale * METRES_PER_DEGREE,
       y: lat * METRES_PER_DEGREE,
       lat,
@@ -71,6 +75,11 @@ export function simplifyRoute(route: Route, maxVertexCount: number): Route {
     segments = segments.map((segment) => simplify(segment, toleranceM) as typeof segment);
   }
   return selectCoordinates(segments);
+}
+
+/** Returns every `stride`-th vertex, and the last. */
+function sampleSegment(segment: readonly Coordinate[], stride: number): Coordinate[] {
+  return segment.filter((_, index) => index % stride === 0 || index === segment.length - 1);
 }
 
 function selectLargestSegments(route: Route, maxSegmentCount: number): Route {

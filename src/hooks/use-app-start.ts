@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { toAppError, type AppError } from '@/domain/app-error';
+import { deleteOrphanPhotos } from '@/operations/photos/photo-files';
 
 import { useRuntime } from './use-runtime';
 
@@ -17,6 +18,11 @@ export function useAppStart(): StartState & { retry: () => void } {
       () => setState({ status: 'ready' }),
       (error: unknown) => setState({ status: 'failed', error: toAppError(error) }),
     );
+  }, [runtime, state]);
+
+  // The check grows with the number of photos, so the first screen does not wait for it.
+  useEffect(() => {
+    if (state.status === 'ready') void deleteOrphanPhotos(runtime);
   }, [runtime, state]);
 
   return { ...state, retry: () => setState({ status: 'starting' }) };

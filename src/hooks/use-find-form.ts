@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useValue } from '@legendapp/state/react';
 import { useEffect } from 'react';
 import { useForm, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,8 @@ export interface FindFormState {
   draft: FindDraft;
   control: FindFormControl;
   hasInvalidFields: boolean;
+  /** A kill would now lose the latest changes. */
+  hasDraftWriteFailed: boolean;
   search: PositionSearch;
   photoControls: PhotoBatchControls;
   removePhoto: (photoId: string) => void;
@@ -37,6 +40,7 @@ export function useFindForm(initialDraft: FindDraft): FindFormState {
   const showToast = useToast();
   const photoControls = usePhotoBatch(findId);
   const { draft, allowLeave } = useOpenDraft(initialDraft, photoControls.batch?.isRunning ?? false);
+  const hasDraftWriteFailed = useValue(runtime.stores.find.hasDraftWriteFailed$);
   const search = useDraftPosition(draft);
   const removePhoto = usePhotoDeletion((photoId) => removeDraftPhoto(runtime, findId, photoId));
   const { control, handleSubmit, subscribe } = useForm({
@@ -66,6 +70,14 @@ export function useFindForm(initialDraft: FindDraft): FindFormState {
     { errorDisplay: 'inline' },
   );
 
-  const hasInvalidFields = Object.keys(errors).length > 0;
-  return { draft, control, hasInvalidFields, search, photoControls, removePhoto, save };
+  return {
+    draft,
+    control,
+    hasInvalidFields: Object.keys(errors).length > 0,
+    hasDraftWriteFailed,
+    search,
+    photoControls,
+    removePhoto,
+    save,
+  };
 }

@@ -28,7 +28,7 @@ export async function createTemporaryDirectory(context: AppContext): Promise<str
 
 /** Runs at launch only, since a receiving app may read a shared file long after the sheet closes. */
 export function deleteTemporaryDirectories(context: AppContext): Promise<void> {
-  return context.services.files.deleteDirectory(getTemporaryRootUri(context));
+  return discardTemporaryDirectory(context, getTemporaryRootUri(context));
 }
 
 export async function requireFreeSpace(

@@ -32,14 +32,20 @@ export interface PhotoBatch {
 
 export interface FindStore {
   draft$: Observable<FindDraft | null>;
+  /** True while the draft's last change exists only in memory. */
+  hasDraftWriteFailed$: Observable<boolean>;
   photoBatch$: Observable<PhotoBatch | null>;
-  /** Serializes adding photos, saving and deleting files, so that none sees another half done. */
+  /**
+   * Serializes saving the draft with everything that adds photo files or deletes unreferenced ones,
+   * so that none sees another half done. Enter it before the database's queue, never from within.
+   */
   enqueueTask: EnqueueTask;
 }
 
 export function createFindStore(): FindStore {
   return {
     draft$: observable<FindDraft | null>(null),
+    hasDraftWriteFailed$: observable(false),
     photoBatch$: observable<PhotoBatch | null>(null),
     enqueueTask: createTaskQueue(),
   };

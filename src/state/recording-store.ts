@@ -11,10 +11,12 @@ import type { Transect } from '@/domain/transect';
 interface RecorderState {
   /** Orders fixes, status changes and the store updates that follow them. */
   enqueueTask: EnqueueTask;
-  /** Fixes that are not written yet. They stay here after a failed write. */
+  /** Fixes that are not written yet, oldest first. They stay here after a failed write. */
   pendingFixes: Fix[];
   /** See `TrackState`. */
   outliers: readonly Fix[];
+  /** The clock's time at the last write of this process, against which a change is detected. */
+  lastWriteMs: number | null;
 }
 
 interface ReceiverState {
@@ -53,7 +55,7 @@ export function createRecordingStore(): RecordingStore {
     writeErrorCode$: observable<ErrorCode | null>(null),
     hasLocationTaskFailed$: observable(false),
     isForeground$: observable(false),
-    recorder: { enqueueTask: createTaskQueue(), pendingFixes: [], outliers: [] },
+    recorder: { enqueueTask: createTaskQueue(), pendingFixes: [], outliers: [], lastWriteMs: null },
     receiver: { enqueueTask: createTaskQueue(), watcherCount: 0, stopWatching: null },
   };
 }

@@ -1,3 +1,4 @@
+import { deleteOrphanPhotos } from '@/operations/photos/photo-files';
 import type { AppRuntime } from '@/runtime';
 
 import type { FakeClock } from '../../dev/fakes/clock';
@@ -19,6 +20,7 @@ export function createTestServices(clock?: FakeClock): Promise<TestServices> {
 export async function createTestRuntime(services?: TestServices): Promise<TestRuntime> {
   const runtime = createFakeRuntime(services ?? (await createTestServices())) as TestRuntime;
   await runtime.start();
+  await deleteOrphanPhotos(runtime);
   return runtime;
 }
 

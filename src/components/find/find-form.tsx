@@ -38,6 +38,9 @@ export function FindForm({ initialDraft, records, isRestored }: FindFormProps): 
       {draft.transectId && !records.transect && (
         <Notice tone="warning" message={t('find.form.transectDeleted')} />
       )}
+      {form.hasDraftWriteFailed && (
+        <Notice tone="warning" message={t('find.form.draftNotStored')} />
+      )}
       {search.accessProblem && <LocationAccessNotice problem={search.accessProblem} />}
       <TaxonField
         control={control}

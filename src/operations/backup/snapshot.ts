@@ -24,6 +24,7 @@ import type { DumpPage } from '@/formats/backup/dump';
 import type { DumpCounts } from '@/formats/backup/manifest';
 
 import { getLocalTimestamp, type AppContext } from '../context';
+import { excludeInterruption } from '../recording/interruptions';
 
 const RECORD_PAGE_SIZE = 400;
 const TRACK_POINT_PAGE_SIZE = 1500;
@@ -43,6 +44,7 @@ export interface Snapshot {
 
 export function takeSnapshot(context: AppContext): Promise<Snapshot> {
   return context.database.read(async (connection) => {
+    const openTransect = await getOpenTransect(connection);
     return {
       createdAt: getLocalTimestamp(context),
       counts: {
@@ -50,7 +52,7 @@ export function takeSnapshot(context: AppContext): Promise<Snapshot> {
         trackPoints: await countTrackPoints(connection),
       },
       recordRevision: context.stores.recordRevision$.peek(),
-      openTransect: await getOpenTransect(connection),
+      openTransect: openTransect && (await excludeInterruption(context, connection, openTransect)),
       lastTrackPointId: await getLastTrackPointId(connection),
     };
   });

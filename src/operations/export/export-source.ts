@@ -5,13 +5,15 @@ import {
   type NumberedTrackPoint,
 } from '@/database/export-queries';
 import { listFindPhotos } from '@/database/photos';
-import { isOptionEnabled, type ExportRequest } from '@/domain/export-options';
+import { isOptionEnabled, type ExportRequest, type ExportScope } from '@/domain/export-options';
 import type { Find } from '@/domain/find';
 import type { Photo } from '@/domain/photo';
 import type { TaskMonitor } from '@/domain/task-monitor';
+import type { Transect } from '@/domain/transect';
 import type { ExportSource } from '@/formats/export-source';
 
 import type { AppContext } from '../context';
+import { excludeInterruption } from '../recording/interruptions';
 import type { ScopeSummary } from './export-estimate';
 
 const TRACK_PAGE_SIZE = 1000;
@@ -27,16 +29,27 @@ function groupPhotosByFind(photos: readonly Photo[]): Map<string, Photo[]> {
   return photosByFindId;
 }
 
+function loadTransects(context: AppContext, scope: ExportScope): Promise<Transect[]> {
+  return context.database.read(async (connection) => {
+    const transects = await listScopeTransects(connection, scope);
+    const openTransect = transects.find(({ status }) => status !== 'finished');
+    if (!openTransect) return transects;
+    const exportedTransect = await excludeInterruption(context, connection, openTransect);
+    return transects.map((transect) => (transect === openTransect ? exportedTransect : transect));
+  });
+}
+
 /**
  * Reads each page in its own database task, so that a recording's fixes are stored between pages.
  * Reading reports the progress to `monitor`, and is where an export is cancelled.
  */
 export async function openExportSource(
-  { database }: AppContext,
+  context: AppContext,
   request: ExportRequest,
   counts: ScopeSummary,
   monitor: TaskMonitor,
 ): Promise<ExportSource> {
+  const { database } = context;
   const { scope, format } = request;
   const needsPhotos =
     counts.photoCount > 0 && (format === 'csv' || isOptionEnabled(request, 'includePhotos'));
@@ -58,7 +71,7 @@ export async function openExportSource(
   }
 
   return {
-    transects: await database.read((connection) => listScopeTransects(connection, scope)),
+    transects: await loadTransects(context, scope),
     hasIncidentalFinds: counts.incidentalFindCount > 0,
     isGeneralized: false,
     readTrackPages: ({ id }) =>

@@ -38,15 +38,12 @@ export function getDraft({ stores }: AppContext, findId: string): FindDraft | nu
   return draft?.findId === findId ? draft : null;
 }
 
+/** If the stored copy cannot be written, the form goes on from memory until the next change. */
 export function setDraft({ stores, services }: AppContext, draft: FindDraft | null): void {
-  stores.find.draft$.set(draft);
-  try {
-    if (draft) storedFindDraft.write(services.keyValueStore, draft);
-    else storedFindDraft.remove(services.keyValueStore);
-  } catch {
-    // On a full disk the form goes on from memory. The next change writes the whole draft again,
-    // and saving reports the failure if it lasts.
-  }
+  const { draft$, hasDraftWriteFailed$ } = stores.find;
+  draft$.set(draft);
+  if (draft) hasDraftWriteFailed$.set(!storedFindDraft.write(services.keyValueStore, draft));
+  else storedFindDraft.remove(services.keyValueStore);
 }
 
 /** Applies the changes to the draft of `findId`. Does nothing once that draft is closed. */

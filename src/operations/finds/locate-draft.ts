@@ -1,6 +1,7 @@
-import type { DraftPosition } from '@/domain/find-draft';
-import { FIX_TIMEOUT_MS, getFixPosition, isInFuture } from '@/domain/find-position';
-import { isFreshFix, type Fix } from '@/domain/fix';
+import { createLastKnownPosition, type DraftPosition } from '@/domain/find-draft';
+import { FIX_TIMEOUT_MS, getFixPosition } from '@/domain/find-position';
+import { isFreshFix } from '@/domain/fix';
+import { isInFuture, toEpochMs } from '@/domain/timestamp';
 
 import { getLocalTimestamp, type AppContext } from '../context';
 import { getLastKnownFix, watchPosition } from '../recording/position';
@@ -37,15 +38,16 @@ export function locateDraft(
     stopWatching();
   }
 
-  function takeFix(fix: Fix): void {
+  function takePosition(position: DraftPosition, epochMs: number): void {
     stopSearch();
-    setDraftFix(context, findId, fix);
+    setDraftPosition(context, findId, position, epochMs);
     onOutcome('located');
   }
 
   function takeFreshFix(): void {
     const fix = liveFix$.peek();
-    if (fix && isFreshFix(fix, clock.getEpochMs())) takeFix(fix);
+    if (!fix || !isFreshFix(fix, clock.getEpochMs())) return;
+    takePosition({ ...getFixPosition(fix), lastKnownAgeMs: null }, fix.epochMs);
   }
 
   async function handleTimeout(): Promise<void> {
@@ -56,7 +58,8 @@ export function locateDraft(
     }
     const lastKnownFix = await getLastKnownFix(context);
     if (!isSearching) return;
-    if (lastKnownFix) takeFix(lastKnownFix);
+    const nowMs = clock.getEpochMs();
+    if (lastKnownFix) takePosition(createLastKnownPosition(lastKnownFix, nowMs), nowMs);
     else onOutcome('noFix');
   }
 
@@ -64,17 +67,17 @@ export function locateDraft(
   return stopSearch;
 }
 
-function setDraftFix(context: AppContext, findId: string, fix: Fix): void {
+function setDraftPosition(
+  context: AppContext,
+  findId: string,
+  position: DraftPosition,
+  epochMs: number,
+): void {
   const nowMs = context.services.clock.getEpochMs();
-  const isFresh = isFreshFix(fix, nowMs);
-  const position: DraftPosition = {
-    ...getFixPosition(fix),
-    lastKnownAgeMs: isFresh ? null : nowMs - fix.epochMs,
-  };
   updateDraft(context, findId, ({ isNew, observedAt }) => {
     if (!isNew) return { position, isChanged: true };
     // The time freezes with the first fix. A future time cannot be saved, so it is replaced.
-    if (observedAt && !isInFuture(observedAt, nowMs)) return { position };
-    return { position, observedAt: getLocalTimestamp(context, isFresh ? fix.epochMs : nowMs) };
+    if (observedAt && !isInFuture(toEpochMs(observedAt), nowMs)) return { position };
+    return { position, observedAt: getLocalTimestamp(context, epochMs) };
   });
 }

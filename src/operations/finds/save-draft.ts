@@ -5,8 +5,8 @@ import { AppError } from '@/domain/app-error';
 import { findSchema, type Find } from '@/domain/find';
 import { listUnsavedPhotos, type FindDraft } from '@/domain/find-draft';
 import { findFormSchema } from '@/domain/find-form';
-import { getFixPosition, isInFuture } from '@/domain/find-position';
-import { toEpochMs, type Timestamp } from '@/domain/timestamp';
+import { getFixPosition } from '@/domain/find-position';
+import { isInFuture, toEpochMs, type Timestamp } from '@/domain/timestamp';
 import type { SqlConnection } from '@/services/database';
 
 import { getLocalTimestamp, writeRecords, type AppContext } from '../context';
@@ -45,7 +45,7 @@ async function writeFind(
   const savedFind = await getFind(connection, findId);
   if (savedFind) return updateFind(connection, findSchema.parse({ ...savedFind, ...changes }));
 
-  if (isInFuture(observedAt, toEpochMs(now))) throw new AppError('find.futureDate');
+  if (isInFuture(toEpochMs(observedAt), toEpochMs(now))) throw new AppError('find.futureDate');
   // A draft outlives its transect, and then becomes an incidental find.
   const transect = transectId ? await getTransect(connection, transectId) : null;
   const find: Find = {

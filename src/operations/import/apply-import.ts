@@ -8,7 +8,7 @@ import {
   type TaskMonitor,
   type TaskOptions,
 } from '@/domain/task-monitor';
-import type { RecordSet } from '@/formats/kml-import/records';
+import { mergeRecordSets, type RecordSet } from '@/formats/kml-import/records';
 import type { SqlConnection } from '@/services/database';
 
 import { writeRecords, type AppContext } from '../context';
@@ -45,12 +45,14 @@ export async function applyImport(
     const prepared = await prepareRecords(context, initialPlan, directoryUri, monitor);
     const writeMonitor = createPhaseMonitor(createWriteMonitor(options), PREPARED_FRACTION, 1);
     // Planned again, since the user may have changed records while the photos were staged.
-    return await writeRecords(context, async (connection) =>
-      writePlan(context, connection, await createPlan(connection), prepared, writeMonitor),
+    return await context.stores.find.enqueueTask(() =>
+      writeRecords(context, async (connection) =>
+        writePlan(context, connection, await createPlan(connection), prepared, writeMonitor),
+      ),
     );
   } catch (error) {
     // Removes the files that were moved for rows that were rolled back. The next launch does too.
-    if (initialPlan.photos.length > 0) await deleteOrphanPhotos(context).catch(() => undefined);
+    if (initialPlan.photos.length > 0) await deleteOrphanPhotos(context);
     throw toAppError(error);
   } finally {
     await discardTemporaryDirectory(context, directoryUri);
@@ -64,11 +66,7 @@ function selectRecords(
   const recordSets = preview.groups
     .filter(({ group }) => group === 'own' || confirmedGroups.includes(group))
     .map(({ records }) => records);
-  return {
-    transects: recordSets.flatMap(({ transects }) => transects),
-    finds: recordSets.flatMap(({ finds }) => finds),
-    problems: recordSets.flatMap(({ problems }) => problems),
-  };
+  return mergeRecordSets(recordSets);
 }
 
 function estimateBytes({ transects, finds, photos }: ImportPlan): number {

@@ -7,6 +7,9 @@ import { storedFindDraft } from '@/state/find-store';
 import type { AppContext } from '../context';
 import { getPhotoDirectoryUri, getPhotoUri } from '../storage';
 
+/** Fixes and the screens' queries run between two of these queries. */
+const IDS_PER_QUERY = 1000;
+
 /** Writes any image to the cache as a resized JPEG. Throws `find.unreadableImage`. */
 export async function encodePhoto(
   { services }: AppContext,
@@ -21,7 +24,8 @@ export async function encodePhoto(
 
 /**
  * Makes the complete JPEG at `sourceUri` the file of `photoId`, with one atomic rename. The content
- * of a photo id never changes, so an existing file is kept.
+ * of a photo id never changes, so an existing file is kept. Call it from the task of the find
+ * store's queue that also writes the photo's row, or the orphan check may delete the file.
  */
 export async function movePhotoFile(
   context: AppContext,
@@ -67,19 +71,28 @@ export function deleteUnreferencedPhotoFiles(
     // The two differ after a failed write of the stored draft.
     const drafts = [stores.find.draft$.peek(), storedFindDraft.read(services.keyValueStore)];
     const draftPhotos = drafts.flatMap((draft) => draft?.addedPhotos ?? []);
-    const idsWithoutRow = await database.read((connection) =>
-      listPhotoIdsWithoutRow(connection, photoIds),
-    );
-    await deletePhotoFiles(
-      context,
-      idsWithoutRow.filter((photoId) => !draftPhotos.some(({ id }) => id === photoId)),
-    );
+    for (let start = 0; start < photoIds.length; start += IDS_PER_QUERY) {
+      const idsWithoutRow = await database.read((connection) =>
+        listPhotoIdsWithoutRow(connection, photoIds.slice(start, start + IDS_PER_QUERY)),
+      );
+      await deletePhotoFiles(
+        context,
+        idsWithoutRow.filter((photoId) => !draftPhotos.some(({ id }) => id === photoId)),
+      );
+    }
   });
 }
 
-/** Deletes every photo file that neither a row nor the draft refers to. */
+/**
+ * Deletes every photo file that neither a row nor the draft refers to. It never rejects, since the
+ * next launch tries again.
+ */
 export async function deleteOrphanPhotos(context: AppContext): Promise<void> {
-  const fileNames = await context.services.files.listDirectory(getPhotoDirectoryUri(context));
-  const photoIds = fileNames.map((fileName) => fileName.slice(0, fileName.lastIndexOf('.')));
-  await deleteUnreferencedPhotoFiles(context, photoIds);
+  try {
+    const fileNames = await context.services.files.listDirectory(getPhotoDirectoryUri(context));
+    const photoIds = fileNames.map((fileName) => fileName.slice(0, fileName.lastIndexOf('.')));
+    await deleteUnreferencedPhotoFiles(context, photoIds);
+  } catch {
+    // An orphan costs only disk space.
+  }
 }

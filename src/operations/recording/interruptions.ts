@@ -2,7 +2,7 @@ import { clearInterruption, getInterruption, updateInterruption } from '@/databa
 import { getOpenTransect, updateTransect } from '@/database/transects';
 import { addGap } from '@/domain/interruption';
 import { toEpochMs } from '@/domain/timestamp';
-import type { Transect } from '@/domain/transect';
+import { getActiveDurationMs, type Transect } from '@/domain/transect';
 import type { SqlConnection } from '@/services/database';
 
 import { getLocalTimestamp, writeRecords, type AppContext } from '../context';
@@ -14,7 +14,7 @@ export function detectInterruption(context: AppContext, thresholdMs: number): Pr
   return context.database.write(async (connection) => {
     const transect = await getOpenTransect(connection);
     if (!transect?.resumedAt) return;
-    const lastPoint = await getLastPosition(connection, transect.id);
+    const lastPoint = await getLastPosition(context, connection, transect.id);
     const startMs = Math.max(toEpochMs(transect.resumedAt), lastPoint?.epochMs ?? 0);
     const endMs = context.services.clock.getEpochMs();
     await updateInterruption(connection, transect.id, (interruption) =>
@@ -39,21 +39,33 @@ export function resolveInterruption(
   });
 }
 
-/**
- * Removes the interruption from the transect's active time. What `activeDurationMs` cannot cover
- * moves `resumedAt` forward, at most to the end of the gap, so the current segment continues.
- */
+/** Counts the transect's interruption as a pause. */
 export async function deductInterruption(
   context: AppContext,
   connection: SqlConnection,
-  { id, activeDurationMs, resumedAt }: Transect,
+  transect: Transect,
 ): Promise<void> {
-  const balanceMs = (activeDurationMs ?? 0) - (await getInterruption(connection, id)).durationMs;
-  await updateTransect(connection, id, {
-    activeDurationMs: Math.max(0, balanceMs),
-    resumedAt:
-      resumedAt && getLocalTimestamp(context, toEpochMs(resumedAt) + Math.max(0, -balanceMs)),
-    updatedAt: getLocalTimestamp(context),
-  });
-  await clearInterruption(connection, id);
+  const { activeDurationMs, resumedAt } = await excludeInterruption(context, connection, transect);
+  const updatedAt = getLocalTimestamp(context);
+  await updateTransect(connection, transect.id, { activeDurationMs, resumedAt, updatedAt });
+  await clearInterruption(connection, transect.id);
+}
+
+/**
+ * Returns `transect` as if it had been paused for its unanswered interruption, and writes nothing.
+ * `resumedAt` moves only to the end of the gap, so a segment that began there continues.
+ */
+export async function excludeInterruption(
+  context: AppContext,
+  connection: SqlConnection,
+  transect: Transect,
+): Promise<Transect> {
+  const { durationMs, endMs } = await getInterruption(connection, transect.id);
+  if (durationMs === 0) return transect;
+  const { resumedAt } = transect;
+  return {
+    ...transect,
+    activeDurationMs: Math.max(0, (getActiveDurationMs(transect, endMs) ?? 0) - durationMs),
+    resumedAt: resumedAt && getLocalTimestamp(context, Math.max(toEpochMs(resumedAt), endMs)),
+  };
 }

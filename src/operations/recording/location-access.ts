@@ -9,7 +9,8 @@ import { updatePositionWatch } from './position';
 /** Reads the access without a prompt, and restarts the fixes if it has come back. */
 export async function refreshLocationAccess(context: AppContext): Promise<LocationAccess> {
   const { locationAccess$ } = context.stores.recording;
-  const access = await getLocationAccess(context.services.location);
+  // If the system does not answer, the map shows a problem until a later check succeeds.
+  const access = await getLocationAccess(context.services.location).catch(() => 'denied' as const);
   const previousAccess = locationAccess$.peek();
   locationAccess$.set(access);
   await updatePositionWatch(context);

@@ -40,23 +40,27 @@ function subscribeToFixes(context: AppContext): Promise<() => void> {
 }
 
 /** Sets `liveFix$` to the newest of `fixes`, unless it already holds a newer one. */
-export function updateLiveFix({ services, stores }: AppContext, fixes: readonly Fix[]): void {
-  const { liveFix$ } = stores.recording;
-  const nowMs = services.clock.getEpochMs();
-  let newestFix = liveFix$.peek();
-  for (const fix of fixes) {
-    // A live fix from the future would stay newest and fresh for as long as it is ahead.
-    const epochMs = Math.min(fix.epochMs, nowMs);
-    if (!newestFix || epochMs >= Math.min(newestFix.epochMs, nowMs))
-      newestFix = { ...fix, epochMs };
-  }
-  liveFix$.set(newestFix);
+export function updateLiveFix(context: AppContext, fixes: readonly Fix[]): void {
+  context.stores.recording.liveFix$.set(selectNewestFix(context, fixes));
 }
 
 /** Returns the newer of the live fix and the system's cached fix, whatever its age. */
 export async function getLastKnownFix(context: AppContext): Promise<Fix | null> {
   // The system rejects this call without permission, and the live fix is then all that is known.
   const cachedFix = await context.services.location.getLastKnownFix().catch(() => null);
-  if (cachedFix) updateLiveFix(context, await convertDeviceFixes(context, [cachedFix]));
-  return context.stores.recording.liveFix$.peek();
+  return selectNewestFix(context, await convertDeviceFixes(context, cachedFix ? [cachedFix] : []));
+}
+
+/** Returns the newest of the live fix and `fixes`, none of which it dates later than now. */
+function selectNewestFix({ services, stores }: AppContext, fixes: readonly Fix[]): Fix | null {
+  const nowMs = services.clock.getEpochMs();
+  let newestFix = stores.recording.liveFix$.peek();
+  for (const fix of fixes) {
+    const epochMs = Math.min(fix.epochMs, nowMs);
+    // A live fix is in the future only after the clock was set back, so any later arrival is newer.
+    if (!newestFix || newestFix.epochMs > nowMs || epochMs >= newestFix.epochMs) {
+      newestFix = { ...fix, epochMs };
+    }
+  }
+  return newestFix;
 }

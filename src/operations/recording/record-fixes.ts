@@ -8,18 +8,22 @@ import {
 } from '@/database/track-points';
 import { getOpenTransect, updateTransect } from '@/database/transects';
 import { toAppError } from '@/domain/app-error';
-import type { DeviceFix } from '@/domain/fix';
+import type { DeviceFix, Fix } from '@/domain/fix';
 import { addStep } from '@/domain/interruption';
 import { EMPTY_LIVE_ROUTE } from '@/domain/live-route';
-import { MS_PER_SECOND, toEpochMs } from '@/domain/timestamp';
+import { isInFuture, MS_PER_SECOND, toEpochMs } from '@/domain/timestamp';
 import { filterFixes, type FilteredTrack, type TrackPosition } from '@/domain/track-filter';
 import type { SqlConnection } from '@/services/database';
 
 import { getLocalTimestamp, type AppContext } from '../context';
+import { adaptToClockChange } from './clock-change';
 import { convertDeviceFixes } from './device-fixes';
 import { updateLocationTask } from './location-task';
 import { updateLiveFix } from './position';
 import { loadRecordingState } from './recording-state';
+
+/** Keeps the cost of a failing write constant while a backlog grows. */
+const MAX_FIXES_PER_WRITE = 250;
 
 /**
  * Records a batch from the location task. It needs no earlier call, so it works in a headless
@@ -29,7 +33,7 @@ export function recordFixes(context: AppContext, deviceFixes: readonly DeviceFix
   const { recorder, isForeground$, writeErrorCode$ } = context.stores.recording;
   return recorder.enqueueTask(async () => {
     const fixes = await convertDeviceFixes(context, deviceFixes);
-    recorder.pendingFixes = recorder.pendingFixes.concat(fixes);
+    for (const fix of fixes.sort((a, b) => a.epochMs - b.epochMs)) recorder.pendingFixes.push(fix);
     if (isForeground$.peek()) updateLiveFix(context, fixes);
     try {
       const isRecording = await writePendingFixes(context);
@@ -43,33 +47,40 @@ export function recordFixes(context: AppContext, deviceFixes: readonly DeviceFix
 }
 
 /**
- * Filters and writes the pending fixes in one transaction. Returns whether a transect is active.
- * Call it from a task of the recorder's queue.
+ * Filters and writes the pending fixes. Returns whether a transect is active. Call it from a task
+ * of the recorder's queue.
  */
 export async function writePendingFixes(context: AppContext): Promise<boolean> {
   const { recorder, liveRoute$, writeErrorCode$ } = context.stores.recording;
-  const track = await context.database.write((connection) => extendTrack(context, connection));
-  recorder.pendingFixes = [];
-  recorder.outliers = track?.outliers ?? [];
+  let track: FilteredTrack | null;
+  do {
+    const fixes = recorder.pendingFixes.slice(0, MAX_FIXES_PER_WRITE);
+    track = await context.database.write((connection) => extendTrack(context, connection, fixes));
+    recorder.pendingFixes.splice(0, fixes.length);
+    recorder.outliers = track?.outliers ?? [];
+    recorder.lastWriteMs = context.services.clock.getEpochMs();
+    if (track?.contradictedSegments.length) {
+      liveRoute$.set(ObservableHint.opaque({ ...EMPTY_LIVE_ROUTE }));
+    }
+  } while (recorder.pendingFixes.length > 0);
   writeErrorCode$.set(null);
-  if (track?.contradictedSegments.length) {
-    liveRoute$.set(ObservableHint.opaque({ ...EMPTY_LIVE_ROUTE }));
-  }
   return track !== null;
 }
 
 async function extendTrack(
   context: AppContext,
   connection: SqlConnection,
+  fixes: readonly Fix[],
 ): Promise<FilteredTrack | null> {
-  const transect = await getOpenTransect(connection);
+  const openTransect = await getOpenTransect(connection);
+  const transect = openTransect && (await adaptToClockChange(context, connection, openTransect));
   if (!transect?.resumedAt) return null;
 
-  const { pendingFixes, outliers } = context.stores.recording.recorder;
-  const lastPoint = await getLastPosition(connection, transect.id);
+  const { outliers } = context.stores.recording.recorder;
+  const lastPoint = await getLastPosition(context, connection, transect.id);
   const resumedAtMs = toEpochMs(transect.resumedAt);
   const intervalMs = context.stores.settings$.gpsIntervalS.peek() * MS_PER_SECOND;
-  const track = filterFixes({ lastPoint, outliers }, pendingFixes, { resumedAtMs, intervalMs });
+  const track = filterFixes({ lastPoint, outliers }, fixes, { resumedAtMs, intervalMs });
   if (track.points.length === 0) return track;
 
   await storeTrack(context, connection, transect.id, track);
@@ -101,11 +112,17 @@ async function storeTrack(
   }
 }
 
+/**
+ * A restored point may lack a time, and one from before a clock change has a future time. Both get
+ * the time 0, so that the next fix starts a new segment.
+ */
 export async function getLastPosition(
+  { services }: AppContext,
   connection: SqlConnection,
   transectId: string,
 ): Promise<TrackPosition | null> {
   const point = await getLastTrackPoint(connection, transectId);
-  // A restored point may lack a time, and the next fix then starts a new segment.
-  return point && { ...point, epochMs: point.recordedAt ? toEpochMs(point.recordedAt) : 0 };
+  if (!point) return null;
+  const epochMs = point.recordedAt ? toEpochMs(point.recordedAt) : 0;
+  return { ...point, epochMs: isInFuture(epochMs, services.clock.getEpochMs()) ? 0 : epochMs };
 }

@@ -116,7 +116,7 @@ async function changeOpenTransect(
 ): Promise<void> {
   const { recorder } = context.stores.recording;
   await recorder.enqueueTask(async () => {
-    if (recorder.pendingFixes.length > 0) await writePendingFixes(context);
+    await writePendingFixes(context);
     await writeRecords(context, async (connection) =>
       change(connection, await getOpenTransect(connection)),
     );

@@ -180,6 +180,15 @@ describe('saving', () => {
 });
 
 describe('the draft', () => {
+  it('warns while it cannot be stored', async () => {
+    const app = await openNewForm();
+    jest.spyOn(app.runtime.services.keyValueStore, 'setString').mockImplementation(() => {
+      throw new Error('ENOSPC');
+    });
+    await pressRadio(app, 'Probable');
+    expect(screen.getByText(/your changes will be lost/)).toBeOnTheScreen();
+  });
+
   it('closes without a question while unchanged', async () => {
     const app = await renderApp({ initialUrl: '/find/new' });
     await closePicker(app);

@@ -1,3 +1,5 @@
+import { when } from '@legendapp/state';
+
 import { insertTransects } from '@/database/transects';
 import { storedFindDraft } from '@/state/find-store';
 
@@ -23,9 +25,7 @@ beforeEach(async () => {
 });
 
 function waitForPhotoBatch({ stores }) {
-  return new Promise((resolve) =>
-    stores.find.photoBatch$.onChange(({ value }) => !value.isRunning && resolve()),
-  );
+  return when(() => stores.find.photoBatch$.get()?.isRunning === false);
 }
 
 describe('openDraft', () => {

@@ -1,6 +1,6 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/timestamp';
 
-import { insertFind, readFind } from '../../../../test/support/finds';
+import { changeDraft, insertFind, readFind } from '../../../../test/support/finds';
 import { createTestRuntime } from '../../../../test/support/runtime';
 import { requestLocationAccess } from '../../recording/location-access';
 import { watchPosition } from '../../recording/position';
@@ -65,6 +65,26 @@ describe('a new find', () => {
       position: { lat: 44, lastKnownAgeMs: 320_000 },
       observedAt: '2026-05-10T09:05:20.000+02:00',
     });
+  });
+
+  it('is saved without an accuracy at the last known fix', async () => {
+    await emitFix({ accuracyM: 4 });
+    await advanceTime(5 * MS_PER_MINUTE);
+    startSearch();
+    await advanceTime(20_000);
+    changeDraft(runtime, findId, { speciesId: 'bufo-bufo' });
+    await saveDraft(runtime, findId);
+    expect((await readFind(runtime, findId)).accuracyM).toBeNull();
+  });
+
+  it('does not take a cached fix for fresh when the phone is behind the receiver', async () => {
+    const { clock, location } = runtime.services;
+    await emitFix();
+    await advanceTime(5 * MS_PER_MINUTE);
+    location.lastKnownFix.epochMs = clock.getEpochMs() + MS_PER_HOUR;
+    startSearch();
+    await advanceTime(20_000);
+    expect(readDraft().position.accuracyM).toBeNull();
   });
 
   it('goes on searching if no fix is known at all', async () => {

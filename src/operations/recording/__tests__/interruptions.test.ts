@@ -1,12 +1,19 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/timestamp';
 import { getActiveDurationMs } from '@/domain/transect';
 
+import { createVolumes, restoreVolumes } from '../../../../test/support/backups';
+import { exportKmlText, importContent } from '../../../../test/support/imports';
 import {
   createRecordingRuntime,
   readPoints,
   readTransect,
 } from '../../../../test/support/recording';
-import { relaunchRuntime, standStill, type TestRuntime } from '../../../../test/support/runtime';
+import {
+  createTestRuntime,
+  relaunchRuntime,
+  standStill,
+  type TestRuntime,
+} from '../../../../test/support/runtime';
 import { resolveInterruption } from '../interruptions';
 import { enterForeground } from '../sync-recording';
 import { endTransect, pauseTransect, resumeTransect } from '../transect-status';
@@ -113,4 +120,31 @@ it('counts an unanswered gap as a pause when the transect ends', async () => {
   const { runtime, transectId } = await relaunchAfterGap(NIGHT_MS);
   await endTransect(runtime);
   expect((await readTransect(runtime, transectId)).activeDurationMs).toBe(RECORDED_MS);
+});
+
+it('leaves an unanswered gap out of a backup', async () => {
+  const { runtime, transectId } = await relaunchAfterGap(NIGHT_MS);
+  const target = await createTestRuntime();
+  await restoreVolumes(target, await createVolumes(runtime));
+  expect((await readTransect(target, transectId)).activeDurationMs).toBe(RECORDED_MS);
+});
+
+describe('an export of the open transect', () => {
+  async function readExportedDurationMs(runtime: TestRuntime, transectId: string) {
+    const target = await createTestRuntime();
+    await importContent(target, await exportKmlText(runtime));
+    return (await readTransect(target, transectId)).activeDurationMs;
+  }
+
+  it('leaves an unanswered gap out', async () => {
+    const { runtime, services, transectId } = await relaunchAfterGap(NIGHT_MS);
+    await standStill(services, 1);
+    expect(await readExportedDurationMs(runtime, transectId)).toBe(RECORDED_MS + 1000);
+  });
+
+  it('keeps the time before a gap that was counted as a pause', async () => {
+    const { runtime, transectId } = await relaunchAfterGap(NIGHT_MS);
+    await resolveInterruption(runtime, 'pause');
+    expect(await readExportedDurationMs(runtime, transectId)).toBe(RECORDED_MS);
+  });
 });

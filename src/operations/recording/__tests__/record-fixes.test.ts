@@ -149,6 +149,14 @@ describe('on a full disk', () => {
     expect((await readTransect(runtime, transectId)).distanceM).toBeCloseTo(100, -1);
   });
 
+  it('writes a backlog of several transactions whole', async () => {
+    const { runtime, services, transectId } = await walkOnFullDisk();
+    await walk(services, 400);
+    services.sqlite.exec(FREE_DISK_SQL);
+    await endTransect(runtime);
+    expect((await readTransect(runtime, transectId)).distanceM).toBeCloseTo(500, -1);
+  });
+
   it('refuses to end while that would lose the kept fixes', async () => {
     const { runtime, transectId } = await walkOnFullDisk();
     await expect(endTransect(runtime)).rejects.toThrow('disk is full');
