@@ -130,13 +130,13 @@ describe('the base map', () => {
     await advanceTime(TILE_TIMEOUT_MS);
     await selectLayer(map, 'Satellite');
 
-    act(() => map.getViewProps().onTilesLoad());
+    act(() => map.getViewProps().onTilesLoad({ mayBeBlank: false }));
     expect(screen.getByTestId('fake-map')).toBeVisible();
   });
 
   test('changes from satellite to terrain without a second load event', async () => {
     const map = await renderMap(OfflineMapView);
-    act(() => map.getViewProps().onTilesLoad());
+    act(() => map.getViewProps().onTilesLoad({ mayBeBlank: false }));
     await selectLayer(map, 'Terrain');
 
     expect(map.getViewProps().layer).toBe('terrain');
