@@ -9,13 +9,13 @@ import type { TrackPoint } from '@/domain/track-point';
 import type { Transect } from '@/domain/transect';
 
 import { getFirstVisits, type ExportSource, type GridReference } from './export-source';
+import { isContentId } from './kml-import/content-id';
 
 /** Half the diagonal of a 10 km square is 7,071 m in the grid, and slightly more on the ground. */
 const SQUARE_RADIUS_M = 7075;
 /** The distance from a pole to 80°, beyond which there are no squares. */
 const POLAR_RADIUS_M = 1_120_000;
 const UNCERTAINTY_STEP_M = 100;
-const UUID_VERSION_INDEX = 14;
 
 type Position = Coordinate & Pick<Find, 'altitudeM' | 'accuracyM'>;
 type GeneralizedPosition = Position & GridReference & { accuracyM: number };
@@ -40,11 +40,11 @@ function generalizePosition(position: Position): GeneralizedPosition {
 }
 
 /**
- * An id that is not random (version 4) is an import's hash of a position or a name, which a search
- * would invert. It is hashed again with `createdAt`, which no generalized export holds.
+ * A content id is a hash of a position or a name, which a search would invert. It is hashed again
+ * with `createdAt`, which no generalized export holds.
  */
 function getPublicId(id: string, { createdAt }: Find | Transect): string {
-  return id[UUID_VERSION_INDEX] === '4' ? id : deriveUuid(id + createdAt, NIL_UUID);
+  return isContentId(id) ? deriveUuid(id + createdAt, NIL_UUID) : id;
 }
 
 function generalizeFind(find: Find, transectId: string | null): Find & GridReference {
@@ -59,9 +59,13 @@ function generalizeFind(find: Find, transectId: string | null): Find & GridRefer
   };
 }
 
-/** Replaces a track by the centres of squares whose uncertainty circles cover all of its points. */
+/**
+ * Replaces a track by the centres of squares whose uncertainty circles cover all of its points. Each
+ * circle is widened by the length, since a second centre would place a short track at a corner.
+ */
 async function* generalizeTrackPages(
   pages: AsyncIterable<readonly TrackPoint[]>,
+  distanceM: number,
 ): AsyncIterable<(TrackPoint & GridReference)[]> {
   const centres: GeneralizedPosition[] = [];
   for await (const points of pages) {
@@ -69,7 +73,7 @@ async function* generalizeTrackPages(
       const isCovered = centres.some(
         (centre) => measureDistanceM(centre, point) <= centre.accuracyM,
       );
-      if (!isCovered) centres.push(generalizePosition({ ...point, accuracyM: null }));
+      if (!isCovered) centres.push(generalizePosition({ ...point, accuracyM: distanceM }));
     }
   }
   yield centres.map((centre) => ({ ...centre, recordedAt: null, segment: 0 }));
@@ -90,7 +94,7 @@ export function generalizeSource(source: ExportSource): ExportSource {
     hasIncidentalFinds: source.hasIncidentalFinds,
     isGeneralized: true,
     readTrackPages: (transect) =>
-      generalizeTrackPages(source.readTrackPages(getOriginal(transect))),
+      generalizeTrackPages(source.readTrackPages(getOriginal(transect)), transect.distanceM),
     async *readFindPages(transect) {
       for await (const { finds } of source.readFindPages(transect && getOriginal(transect))) {
         const generalizedFinds = finds.map((find) => generalizeFind(find, transect?.id ?? null));

@@ -89,6 +89,7 @@ export function createRouteEvents(transects: readonly Transect[]): Map<string, E
 }
 
 export function toSurveyEvent(transect: Transect, nowMs: number): EventRow {
+  const lengthM = Math.round(transect.distanceM);
   return {
     eventID: transect.id,
     eventType: 'survey',
@@ -96,8 +97,7 @@ export function toSurveyEvent(transect: Transect, nowMs: number): EventRow {
     samplingProtocol: transect.protocol
       ? SAMPLING_PROTOCOLS[transect.protocol]
       : UNSPECIFIED_PROTOCOL,
-    sampleSizeValue: Math.round(transect.distanceM),
-    sampleSizeUnit: 'metre',
+    ...(lengthM > 0 && { sampleSizeValue: lengthM, sampleSizeUnit: 'metre' }),
     samplingEffort: formatEffort(transect, nowMs),
     dynamicProperties: formatConditions(transect),
     eventRemarks: transect.notes,

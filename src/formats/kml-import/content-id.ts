@@ -1,6 +1,13 @@
 /** Returns the id of a record that has none, from the values that identify it. */
 export type CreateContentId = (...values: (string | number)[]) => string;
 
+const UUID_VERSION_INDEX = 14;
+
+/** The ids of records that were made on a phone are random, which is version 4. */
+export function isContentId(id: string): boolean {
+  return id[UUID_VERSION_INDEX] !== '4';
+}
+
 /**
  * Equal values give equal ids in every file, so a repeated import adds nothing. Within one file,
  * each repetition of the same values gets its own id.

@@ -42,7 +42,7 @@ export function parseKmlTime(
     // The second lookup corrects the first across a change of daylight saving time.
     const epochMs = utcMark ? utcMs : utcMs - getOffsetMs(utcMs - getOffsetMs(utcMs));
     timestamp = createTimestamp(epochMs, getOffsetMs(epochMs) / MS_PER_MINUTE);
-    // The conversion can leave the years 0000 to 9999.
+    // The conversion can leave the years 0001 to 9998.
     if (!isTimestamp(timestamp)) return null;
   }
   return { timestamp, isPartial: clockTime === undefined };

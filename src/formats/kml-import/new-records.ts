@@ -2,14 +2,19 @@
 import { FIND_DEFAULTS, type Find } from '@/domain/find';
 import { measureRouteLengthM } from '@/domain/route';
 import { UNKNOWN_SPECIES_ID } from '@/domain/taxon';
-import { sanitizeOptionalText, sanitizeText } from '@/domain/text';
+import { sanitizeText } from '@/domain/text';
 import type { Timestamp } from '@/domain/timestamp';
 import type { TrackPoint } from '@/domain/track-point';
 import { EMPTY_CONDITIONS, MAX_TRANSECT_NAME_LENGTH, type Transect } from '@/domain/transect';
 
 import { hashToUuid, type CreateContentId } from './content-id';
 import { parseKmlTime } from './kml-time';
-import type { ImportedPhoto, ImportedTransect, ImportEnvironment } from './records';
+import {
+  readText,
+  type ImportedPhoto,
+  type ImportedTransect,
+  type ImportEnvironment,
+} from './records';
 
 /** What the readers of foreign placemarks share within one file. */
 export interface ForeignContext extends ImportEnvironment {
@@ -34,7 +39,7 @@ export function resolveTime(text: string, environment: ImportEnvironment): Resol
 }
 
 export function joinNotes(lines: readonly string[]): string | null {
-  return sanitizeOptionalText(lines.filter(Boolean).join('\n'));
+  return readText('notes', lines.filter(Boolean).join('\n'));
 }
 
 type FindFields = Pick<Find, 'id' | 'observedAt' | 'lat' | 'lon' | 'altitudeM' | 'notes'>;

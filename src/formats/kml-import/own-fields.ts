@@ -5,10 +5,11 @@ import {
   TRANSECT_SOURCES,
   TRANSECT_STATUSES,
 } from '@/domain/enums';
-import { sanitizeOptionalText } from '@/domain/text';
+import type { ImportField } from '@/domain/import-report';
 
 import type { KmlField } from '../kml/kml-keys';
 import type { DataEntry } from './placemark';
+import { readText } from './records';
 
 /** A placemark's data by lower-case key, since some tools change the case of field names. */
 export type OwnValues = ReadonlyMap<string, string>;
@@ -63,7 +64,7 @@ export function readFieldValues(
 
 function convertValue({ key, type }: KmlField, text: string): unknown {
   if (type === 'int' || type === 'double') return Number(text);
-  if (TEXT_KEYS.has(key)) return sanitizeOptionalText(text);
+  if (TEXT_KEYS.has(key)) return readText(key as ImportField, text);
   const lowerCaseText = text.toLowerCase();
   if (type === 'bool') return BOOLEANS_BY_TEXT.get(lowerCaseText);
   if (ID_KEYS.has(key)) return lowerCaseText;

@@ -2,11 +2,10 @@
 import type { z } from 'zod';
 
 import { findSchema, type Find } from '@/domain/find';
-import type { ImportField } from '@/domain/import-report';
+import type { ImportField, ImportProblem } from '@/domain/import-report';
 import { getPhotoPath } from '@/domain/photo';
 import { getSpecies } from '@/domain/species';
 import { UNKNOWN_SPECIES_ID } from '@/domain/taxon';
-import { sanitizeText } from '@/domain/text';
 import { toEpochMs } from '@/domain/timestamp';
 import type { TrackPoint } from '@/domain/track-point';
 import { getActiveDurationMs, transectSchema, type Transect } from '@/domain/transect';
@@ -25,6 +24,7 @@ import {
   abbreviateText,
   InvalidValueError,
   parseJson,
+  readText,
   type ImportedPhoto,
   type RecordSet,
 } from './records';
@@ -57,12 +57,17 @@ export function addOwnFind(records: RecordSet, placemark: Placemark, values: Own
   const { lat, lon } = points[0] ? readPoint(points[0]) : find;
   const isMoved = Math.hypot(lat - find.lat, lon - find.lon) > POSITION_TOLERANCE_DEG;
 
-  records.finds.push({ find: isMoved ? { ...find, lat, lon } : find, photos, placemark: label });
-  if (isMoved) records.problems.push({ kind: 'movedPoint', placemark: label });
+  const changes: ImportProblem[] = [];
+  if (isMoved) changes.push({ kind: 'movedPoint', placemark: label });
   if (!isListed) {
-    const value = abbreviateText(speciesName);
-    records.problems.push({ kind: 'unknownSpecies', placemark: label, value });
+    changes.push({ kind: 'unknownSpecies', placemark: label, value: abbreviateText(speciesName) });
   }
+  records.finds.push({
+    find: isMoved ? { ...find, lat, lon } : find,
+    photos,
+    placemark: label,
+    changes,
+  });
 }
 
 /** A species outside the catalog keeps its name in the notes, for later identification. */
@@ -70,7 +75,7 @@ function getUnlistedSpeciesFields(speciesName: string, notes: unknown): Partial<
   return {
     speciesId: UNKNOWN_SPECIES_ID,
     identification: 'certain',
-    notes: sanitizeText(`${speciesName}\n${notes ?? ''}`),
+    notes: readText('notes', `${speciesName}\n${notes ?? ''}`),
   };
 }
 

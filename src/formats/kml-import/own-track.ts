@@ -17,6 +17,7 @@ export function readOwnTrack(lines: readonly XmlElement[], values: OwnValues): T
   const segmentItems = readList(values, 'segments');
   const times = readList(values, 'pointTimes');
   const accuracies = readList(values, 'pointAccuracies');
+  const indexesWithoutAltitude = new Set(readList(values, 'pointsWithoutAltitude').map(Number));
   if (segmentItems.length !== lines.length) throwMismatch(segmentItems);
 
   const points: TrackPoint[] = [];
@@ -26,7 +27,9 @@ export function readOwnTrack(lines: readonly XmlElement[], values: OwnValues): T
     const positions = readCoordinates(line);
     // A segment of one point repeats its coordinate.
     if (positions.length !== Math.max(pointCount, 2)) throwMismatch(segmentItems);
-    for (const { lat, lon, altitudeM } of positions.slice(0, pointCount)) {
+    for (const position of positions.slice(0, pointCount)) {
+      const { lat, lon } = position;
+      const altitudeM = indexesWithoutAltitude.has(points.length) ? null : position.altitudeM;
       const recordedAt = readTime(times[points.length] ?? '');
       const accuracyM = readAccuracy(accuracies[points.length] ?? '');
       points.push({ lat, lon, altitudeM, accuracyM, recordedAt, segment });

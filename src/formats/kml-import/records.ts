@@ -1,12 +1,14 @@
 import type { Find } from '@/domain/find';
 import type { ImportField, ImportProblem, PlacemarkLabel } from '@/domain/import-report';
-import { sanitizeText } from '@/domain/text';
+import { sanitizeOptionalText, sanitizeText } from '@/domain/text';
 import type { Timestamp } from '@/domain/timestamp';
 import type { TrackPoint } from '@/domain/track-point';
 import type { Transect } from '@/domain/transect';
 import type { ImageSize } from '@/services/photos';
 
 const MAX_QUOTED_LENGTH = 60;
+/** Keeps any record within one entry of a backup and one volume of an export. */
+const MAX_TEXT_LENGTH = 1_000_000;
 
 export interface ImportedTransect {
   transect: Transect;
@@ -26,6 +28,8 @@ export interface ImportedFind {
   find: Find;
   photos: ImportedPhoto[];
   placemark: PlacemarkLabel;
+  /** How `find` differs from the file's values. Reported only if the find is new. */
+  changes?: ImportProblem[];
 }
 
 /** The valid records of one group. */
@@ -33,6 +37,14 @@ export interface RecordSet {
   transects: ImportedTransect[];
   finds: ImportedFind[];
   problems: ImportProblem[];
+}
+
+export function mergeRecordSets(recordSets: readonly RecordSet[]): RecordSet {
+  return {
+    transects: recordSets.flatMap(({ transects }) => transects),
+    finds: recordSets.flatMap(({ finds }) => finds),
+    problems: recordSets.flatMap(({ problems }) => problems),
+  };
 }
 
 /** What the records of a foreign file need from the device. */
@@ -55,6 +67,12 @@ export class InvalidValueError extends Error {
   ) {
     super(`Invalid value of ${field}`);
   }
+}
+
+/** Returns the text to store in `field`, or null if it is empty. */
+export function readText(field: ImportField, text: string): string | null {
+  if (text.length > MAX_TEXT_LENGTH) throw new InvalidValueError(field, text);
+  return sanitizeOptionalText(text);
 }
 
 /** Shortens text from a file for display in a problem. */

@@ -15,9 +15,16 @@ export interface KmlField<Key extends string = string> {
   isNullable: boolean;
 }
 
+/** GDAL clamps a larger `int`, such as 25 days in milliseconds. */
+const MAX_KML_INT = 2 ** 31 - 1;
+
 function getFieldType(schema: z.core.$ZodType): KmlFieldType {
   if (schema instanceof z.ZodNullable) return getFieldType(schema.unwrap());
-  if (schema instanceof z.ZodNumber) return schema.format === 'safeint' ? 'int' : 'double';
+  if (schema instanceof z.ZodNumber) {
+    return schema.format === 'safeint' && (schema.maxValue ?? Infinity) <= MAX_KML_INT
+      ? 'int'
+      : 'double';
+  }
   return schema instanceof z.ZodBoolean ? 'bool' : 'string';
 }
 
@@ -38,8 +45,14 @@ export const FIND_KML_FIELDS = listFields(findSchema.shape);
  * - `segments`: "segment:pointCount" per LineString. A LineString needs two coordinates, so a
  *   segment of one point repeats it, and only this count tells it from a segment of two.
  * - `pointTimes`, `pointAccuracies`: one item per track point, across all segments.
+ * - `pointsWithoutAltitude`: their indexes, since other tools write 0 for a missing altitude.
  */
-export const TRACK_KML_KEYS = ['segments', 'pointTimes', 'pointAccuracies'] as const;
+export const TRACK_KML_KEYS = [
+  'segments',
+  'pointTimes',
+  'pointAccuracies',
+  'pointsWithoutAltitude',
+] as const;
 
 export type TrackKmlKey = (typeof TRACK_KML_KEYS)[number];
 

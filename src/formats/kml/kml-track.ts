@@ -24,8 +24,14 @@ export async function readKmlTrack(
   const lineBuilder = createLineBuilder(formatKmlPosition, ' ');
   const timeLists: string[] = [];
   const accuracyLists: string[] = [];
+  const indexesWithoutAltitude: number[] = [];
+  let pointIndex = 0;
   for await (const points of pages) {
     lineBuilder.addPoints(points);
+    for (const { altitudeM } of points) {
+      if (altitudeM === null) indexesWithoutAltitude.push(pointIndex);
+      pointIndex += 1;
+    }
     timeLists.push(points.map((point) => point.recordedAt ?? NULL_LIST_ITEM).join(' '));
     accuracyLists.push(points.map((point) => point.accuracyM ?? NULL_LIST_ITEM).join(' '));
   }
@@ -44,6 +50,7 @@ export async function readKmlTrack(
       segments: lines.map(({ segment, pointCount }) => `${segment}:${pointCount}`).join(' '),
       pointTimes: timeLists.join(' '),
       pointAccuracies: accuracyLists.join(' '),
+      pointsWithoutAltitude: indexesWithoutAltitude.join(' '),
     },
   };
 }

@@ -47,7 +47,7 @@ export async function applyRestore(
     return counts;
   } finally {
     await discardTemporaryDirectory(context, restore.staging.directoryUri);
-    await deleteOrphanPhotos(context).catch(() => undefined);
+    await deleteOrphanPhotos(context);
   }
 }
 

@@ -5,6 +5,7 @@ import { createPhaseMonitor, createTaskMonitor, type TaskOptions } from '@/domai
 import { getDatePart } from '@/domain/timestamp';
 import type { DocumentInfo, ExportSource } from '@/formats/export-source';
 import { generalizeSource } from '@/formats/generalization';
+import { omitImportTimes } from '@/formats/import-times';
 
 import { getLocalTimestamp, type AppContext } from '../context';
 import { fillTemporaryDirectory, requireFreeSpace } from '../storage';
@@ -36,8 +37,15 @@ function describeDocument(
   const title = transect?.name ?? t('export.document.title', { date: getDatePart(createdAt) });
   return {
     info: { title, createdAt, locale, t },
-    baseName: createFileBaseName(transect?.name ?? '', transect?.startedAt ?? createdAt),
+    baseName: createFileBaseName(transect?.name ?? '', transect?.startedAt || createdAt),
   };
+}
+
+function filterSource(source: ExportSource, request: ExportRequest): ExportSource {
+  if (isOptionEnabled(request, 'hideExactLocations')) {
+    return generalizeSource(omitImportTimes(source));
+  }
+  return request.format === 'dwca' ? omitImportTimes(source) : source;
 }
 
 /** Writes the export to a temporary directory. After a failure or a cancel, no file remains. */
@@ -53,10 +61,10 @@ export async function exportRecords(
   await requireFreeSpace(context, estimateWorkingBytes(summary, request));
 
   const readMonitor = createPhaseMonitor(monitor, 0, readFraction);
-  const exactSource = await openExportSource(context, request, summary, readMonitor);
-  const source = isOptionEnabled(request, 'hideExactLocations')
-    ? generalizeSource(exactSource)
-    : exactSource;
+  const source = filterSource(
+    await openExportSource(context, request, summary, readMonitor),
+    request,
+  );
 
   return fillTemporaryDirectory(context, async (directoryUri) => {
     const { fileNames, missingPhotoCount = 0 } = await writeFiles({

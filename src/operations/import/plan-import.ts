@@ -92,7 +92,11 @@ function planTransect(plan: ImportPlan, known: KnownRecords, imported: ImportedT
 }
 
 /** A find whose transect is neither stored nor valid in the file becomes an incidental find. */
-function planFind(plan: ImportPlan, known: KnownRecords, { find, placemark }: ImportedFind): void {
+function planFind(
+  plan: ImportPlan,
+  known: KnownRecords,
+  { find, placemark, changes = [] }: ImportedFind,
+): void {
   const { report } = plan;
   if (known.findIds.has(find.id)) {
     report.duplicateCount += 1;
@@ -101,6 +105,7 @@ function planFind(plan: ImportPlan, known: KnownRecords, { find, placemark }: Im
   known.findIds.add(find.id);
   const isOrphan = find.transectId !== null && !known.transectIds.has(find.transectId);
   plan.finds.push(isOrphan ? { ...find, transectId: null } : find);
+  report.problems.push(...changes);
   if (isOrphan) report.problems.push({ kind: 'missingTransect', placemark });
   if (find.speciesId === UNKNOWN_SPECIES_ID) report.unknownSpeciesCount += 1;
 }

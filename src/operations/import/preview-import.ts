@@ -5,9 +5,15 @@ import {
   type TaskMonitor,
   type TaskOptions,
 } from '@/domain/task-monitor';
+import type { ZipEntry } from '@/formats/archive/zip-reader';
+import { decodeXml } from '@/formats/kml-import/decode-xml';
 import { openKmlFile, type GetAttachment } from '@/formats/kml-import/open-kml-file';
 import { readKml } from '@/formats/kml-import/read-kml';
-import type { ImportEnvironment, RecordSet } from '@/formats/kml-import/records';
+import {
+  mergeRecordSets,
+  type ImportEnvironment,
+  type RecordSet,
+} from '@/formats/kml-import/records';
 import type { ExternalFile } from '@/services/files';
 
 import { getLocalTimestamp, type AppContext } from '../context';
@@ -39,11 +45,36 @@ export async function previewImport(
   options?: TaskOptions,
 ): Promise<ImportPreview> {
   const monitor = createTaskMonitor(options);
-  const { xml, getAttachment } = await openKmlFile(await readExternalFile(context, file), monitor);
+  const { xml, layers, getAttachment } = await openKmlFile(
+    await readExternalFile(context, file),
+    monitor,
+  );
   const readMonitor = createPhaseMonitor(monitor, OPENED_FRACTION, 1);
-  const content = await readKml(xml, createImportEnvironment(context), readMonitor);
-  const groups = await previewGroups(context, content.groups, getAttachment, monitor);
+  const environment = createImportEnvironment(context);
+  const content = await readKml(xml, environment, readMonitor);
+  const layerRecordSets = await readOwnLayerRecords(layers, environment, readMonitor);
+  const own = mergeRecordSets([content.groups.own, ...layerRecordSets]);
+  const groups = await previewGroups(context, { ...content.groups, own }, getAttachment, monitor);
   return { groups, skippedCount: content.skippedCount, getAttachment };
+}
+
+/** Foreign placemarks behind a network link stay skipped. */
+async function readOwnLayerRecords(
+  layers: readonly ZipEntry[],
+  environment: ImportEnvironment,
+  monitor: TaskMonitor,
+): Promise<RecordSet[]> {
+  const recordSets: RecordSet[] = [];
+  for (const [index, layer] of layers.entries()) {
+    const layerMonitor = createPhaseMonitor(
+      monitor,
+      index / layers.length,
+      (index + 1) / layers.length,
+    );
+    const xml = decodeXml(await layer.readBytes(layerMonitor));
+    recordSets.push((await readKml(xml, environment, layerMonitor)).groups.own);
+  }
+  return recordSets;
 }
 
 async function previewGroups(

@@ -1,4 +1,5 @@
 import { AppError } from '@/domain/app-error';
+import { BYTES_PER_MB } from '@/domain/file-limits';
 import type { TaskMonitor } from '@/domain/task-monitor';
 import type { ImageSize } from '@/services/photos';
 
@@ -6,6 +7,9 @@ import type { AppContext } from '../context';
 import { encodePhoto } from '../photos/photo-files';
 import { writeFile } from '../storage';
 import type { PlannedPhoto } from './plan-import';
+
+/** Above any photo that the app encodes. Twenty of these fit in half a volume, beside a track. */
+const MAX_OWN_PHOTO_BYTES = 4.5 * BYTES_PER_MB;
 
 /** A complete JPEG in the staging directory. */
 export interface StagedPhoto extends ImageSize {
@@ -40,7 +44,7 @@ async function stagePhoto(
 ): Promise<ImageSize> {
   await writeFile(context, uri, await entry.readBytes(monitor));
   // The app's own photos are already resized, and encoding them again would lose quality.
-  if (size) return size;
+  if (size && entry.sizeBytes <= MAX_OWN_PHOTO_BYTES) return size;
 
   const { files } = context.services;
   const { uri: encodedUri, width, height } = await encodePhoto(context, uri);

@@ -73,6 +73,13 @@ describe('events', () => {
     expect((await exportEvent(overrides)).samplingEffort).toBe(expectedEffort);
   });
 
+  test('have no sample size without a length', async () => {
+    expect(await exportEvent({ distanceM: 0 })).toMatchObject({
+      sampleSizeValue: '',
+      sampleSizeUnit: '',
+    });
+  });
+
   test('hold the recorded conditions only', async () => {
     const event = await exportEvent({ airTemperatureC: 0, rain: 'drizzle', isCompleteList: true });
     expect(JSON.parse(event.dynamicProperties)).toEqual({

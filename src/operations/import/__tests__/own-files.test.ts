@@ -161,6 +161,14 @@ describe('an edited file', () => {
     expect(problems).toMatchObject([{ kind: 'movedPoint' }]);
     expect((await readStoredData(receiver)).finds[0]).toMatchObject({ lon: 20, lat: 44 });
   });
+
+  test('with a moved point promises no new position for a find that is already stored', async () => {
+    await importEdited((xml) => xml);
+    const { problems } = await importEdited((xml) =>
+      xml.replace(/(<Point>.*?<coordinates>)[^<]*/, '$120,44'),
+    );
+    expect(problems).toEqual([]);
+  });
 });
 
 test.each([
