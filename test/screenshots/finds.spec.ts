@@ -117,6 +117,18 @@ test('find form with a last known position', async ({ page, phone, t, capture })
   await capture('find-form-last-known');
 });
 
+test('find form whose draft cannot be stored', async ({ page, phone, t, capture }) => {
+  await phone.launch('/find/new');
+  await page.evaluate(() => {
+    window.previewDriver.services.keyValueStore.setString = () => {
+      throw new Error('ENOSPC');
+    };
+  });
+  await chooseSpecies(page, 'Rana dalmatina');
+  await expect(page.getByText(t('find.form.draftNotStored'))).toBeVisible();
+  await capture('find-form-draft-not-stored');
+});
+
 test('photo states', async ({ page, phone, t, capture }) => {
   await phone.launch('/find/new?speciesId=bufo-bufo', {
     isCameraAllowed: false,

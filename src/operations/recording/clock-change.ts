@@ -1,11 +1,22 @@
+import { z } from 'zod';
+
 import { updateInterruption } from '@/database/interruptions';
-import { getLastTrackPoint } from '@/database/track-points';
 import { updateTransect } from '@/database/transects';
-import { isInFuture, toEpochMs } from '@/domain/timestamp';
+import { isInFuture } from '@/domain/timestamp';
 import { getActiveDurationMs, type Transect } from '@/domain/transect';
 import type { SqlConnection } from '@/services/database';
+import { defineStoredValue } from '@/state/stored-value';
 
 import { getLocalTimestamp, type AppContext } from '../context';
+
+/** A copy of the recorder's `lastWriteMs`, for a clock that changes while the app is not running. */
+const storedLastWriteMs = defineStoredValue('recorderLastWriteMs', z.number());
+
+export function updateLastWriteTime({ services, stores }: AppContext): void {
+  const nowMs = services.clock.getEpochMs();
+  stores.recording.recorder.lastWriteMs = nowMs;
+  storedLastWriteMs.write(services.keyValueStore, nowMs);
+}
 
 /**
  * If the clock has been set back, restarts the open `transect`'s timing from the new time, as a
@@ -16,11 +27,11 @@ export async function adaptToClockChange(
   connection: SqlConnection,
   transect: Transect,
 ): Promise<Transect> {
-  const nowMs = context.services.clock.getEpochMs();
+  const { clock, keyValueStore } = context.services;
+  const nowMs = clock.getEpochMs();
   const lastWriteMs =
-    context.stores.recording.recorder.lastWriteMs ??
-    (await getLastStoredTimeMs(connection, transect));
-  if (!isInFuture(lastWriteMs, nowMs)) return transect;
+    context.stores.recording.recorder.lastWriteMs ?? storedLastWriteMs.read(keyValueStore);
+  if (lastWriteMs === null || !isInFuture(lastWriteMs, nowMs)) return transect;
 
   const changes = {
     activeDurationMs: getActiveDurationMs(transect, lastWriteMs),
@@ -29,13 +40,4 @@ export async function adaptToClockChange(
   await updateTransect(connection, transect.id, changes);
   await updateInterruption(connection, transect.id, (current) => ({ ...current, endMs: nowMs }));
   return { ...transect, ...changes };
-}
-
-async function getLastStoredTimeMs(
-  connection: SqlConnection,
-  { id, resumedAt }: Transect,
-): Promise<number> {
-  const lastPoint = await getLastTrackPoint(connection, id);
-  const timestamps = [resumedAt, lastPoint?.recordedAt];
-  return Math.max(...timestamps.map((timestamp) => (timestamp ? toEpochMs(timestamp) : 0)));
 }

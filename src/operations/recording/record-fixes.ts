@@ -16,7 +16,7 @@ import { filterFixes, type FilteredTrack, type TrackPosition } from '@/domain/tr
 import type { SqlConnection } from '@/services/database';
 
 import { getLocalTimestamp, type AppContext } from '../context';
-import { adaptToClockChange } from './clock-change';
+import { adaptToClockChange, updateLastWriteTime } from './clock-change';
 import { convertDeviceFixes } from './device-fixes';
 import { updateLocationTask } from './location-task';
 import { updateLiveFix } from './position';
@@ -58,7 +58,7 @@ export async function writePendingFixes(context: AppContext): Promise<boolean> {
     track = await context.database.write((connection) => extendTrack(context, connection, fixes));
     recorder.pendingFixes.splice(0, fixes.length);
     recorder.outliers = track?.outliers ?? [];
-    recorder.lastWriteMs = context.services.clock.getEpochMs();
+    updateLastWriteTime(context);
     if (track?.contradictedSegments.length) {
       liveRoute$.set(ObservableHint.opaque({ ...EMPTY_LIVE_ROUTE }));
     }

@@ -48,6 +48,11 @@ describe('after the clock is set back by an hour', () => {
     expect((await walkAndEnd()).activeDurationMs).toBe(2 * WALK_DURATION_MS);
   });
 
+  it('adds no active time with a second relaunch before the next point', async () => {
+    const runtime = await relaunchRuntime(await relaunchRuntime(recording.runtime));
+    expect((await walkAndEnd(runtime)).activeDurationMs).toBe(2 * WALK_DURATION_MS);
+  });
+
   it('keeps the active time over a relaunch', async () => {
     const transect = await walkAndEnd(await relaunchRuntime(recording.runtime));
     expect(transect.activeDurationMs).toBeCloseTo(2 * WALK_DURATION_MS, -4);
