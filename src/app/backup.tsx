@@ -12,17 +12,14 @@ import { useBackupScreen } from '@/hooks/use-backup-screen';
 export default function BackupScreen(): ReactNode {
   const { t } = useTranslation();
   const { flow, status, estimate } = useBackupScreen();
+  const isRunning = flow.creation.isPending || flow.saving.isPending;
+  const buttons = flow.isSaved ? (
+    <Button label={t('common.actions.done')} onPress={goBack} />
+  ) : (
+    <BackupButtons flow={flow} />
+  );
   return (
-    <Screen
-      title={t('backup.title')}
-      footer={
-        flow.isSaved ? (
-          <Button label={t('common.actions.done')} onPress={goBack} />
-        ) : (
-          <BackupButtons flow={flow} />
-        )
-      }
-    >
+    <Screen title={t('backup.title')} footer={!isRunning && buttons}>
       <BackupSteps flow={flow}>
         <BackupOverview status={status} estimate={estimate} />
       </BackupSteps>

@@ -9,8 +9,9 @@ import { useRestoreScreen } from '@/hooks/use-restore-screen';
 export default function RestoreScreen(): ReactNode {
   const { t } = useTranslation();
   const state = useRestoreScreen();
+  const isRunning = 'task' in state.step;
   return (
-    <Screen title={t('backup.restore.title')} footer={<RestoreButtons {...state} />}>
+    <Screen title={t('backup.restore.title')} footer={!isRunning && <RestoreButtons {...state} />}>
       <RestoreSteps step={state.step} />
     </Screen>
   );

@@ -42,6 +42,18 @@ test('a transect is renamed, found by its new name and deleted', async ({ page, 
   await expect(page.getByText('No matching finds')).toBeVisible();
 });
 
+test('an ended repeat visit opens at the top of its detail', async ({ page, phone }) => {
+  const { id } = SAMPLE_SURVEYS.latestVisit.transect;
+  await phone.launch(`/transect/${id}`, { hasSampleData: true });
+  await page.getByRole('button', { name: 'Repeat transect' }).click();
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await page.getByRole('button', { name: 'End', exact: true }).click();
+  await page.getByRole('button', { name: 'End transect' }).click();
+
+  await expect(page.getByText('Surveyed, nothing found')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Show full map' })).toBeInViewport();
+});
+
 test('home pages through its transects and keeps its position after an edit', async ({
   page,
   phone,

@@ -12,7 +12,7 @@ test('backup and restore', async ({ page, phone, t, capture }) => {
   const pressButton = (name) => page.getByRole('button', { name, exact: true }).click();
   const waitForText = (text) => expect(page.getByText(text, { exact: true })).toBeVisible();
   await phone.launch('/backup', { hasSampleData: true });
-  await waitForText(t('backup.estimatedSize'));
+  await waitForText(t('backup.estimated'));
   await capture('backup-overview');
 
   await phone.updateSettings({ isStorageFull: true });

@@ -31,7 +31,11 @@ export function BackupOverview({ status, estimate }: BackupOverviewProps): React
         <>
           <SectionHeader title={t('backup.onThisPhone')} />
           <RecordCountBoxes counts={estimate.counts}>
-            <StatBox label={t('backup.estimatedSize')} value={formatBytes(estimate.sizeBytes)} />
+            <StatBox
+              label={t('backup.size')}
+              value={formatBytes(estimate.sizeBytes)}
+              caption={t('backup.estimated')}
+            />
           </RecordCountBoxes>
         </>
       )}

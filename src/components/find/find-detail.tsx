@@ -10,7 +10,7 @@ import { ScientificName } from '@/components/species/scientific-name';
 import { VenomousBadge } from '@/components/species/venomous-badge';
 import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { NotesSection } from '@/components/ui/notes-section';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -99,7 +99,7 @@ export function FindDetailScreen({
       <FindStatBoxes find={find} />
       <SectionHeader title={t('find.detail.details')} />
       <FindFieldCard find={find} />
-      {find.notes !== null && <FindNotes notes={find.notes} />}
+      {find.notes !== null && <NotesSection notes={find.notes} />}
       <SectionHeader
         title={t('fields.label.photos')}
         count={`${photos.length}/${MAX_PHOTOS_PER_FIND}`}
@@ -129,18 +129,6 @@ function FindHeading({ find }: { find: Find }): ReactNode {
         {formatDateTime(find.observedAt)}
       </Text>
     </View>
-  );
-}
-
-function FindNotes({ notes }: { notes: string }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionHeader title={t('fields.label.notes')} />
-      <Card>
-        <Text selectable>{notes}</Text>
-      </Card>
-    </>
   );
 }
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FindRow } from '@/components/find/find-row';
 import { Button } from '@/components/ui/button';
+import { NotesSection } from '@/components/ui/notes-section';
 import { RecordList } from '@/components/ui/record-list';
 import { RowGroupItem } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
@@ -19,7 +20,6 @@ import { OpenTransectFooter, TransectActions } from './transect-actions';
 import { TransectConditions } from './transect-conditions';
 import { TransectHeading } from './transect-heading';
 import { TransectHero } from './transect-hero';
-import { TransectNotes } from './transect-notes';
 import { TransectResults } from './transect-results';
 import { TransectStats } from './transect-stats';
 import { TransectVisits } from './transect-visits';
@@ -108,7 +108,7 @@ function TransectAnalysis({ review }: { review: TransectReview }): ReactNode {
     <View style={[styles.analysis, finds.length > 0 && styles.afterFinds]}>
       <TransectResults transect={transect} results={results} effort={effort} />
       <TransectConditions transect={transect} />
-      {transect.notes !== null && <TransectNotes notes={transect.notes} />}
+      {transect.notes !== null && <NotesSection notes={transect.notes} />}
       <TransectVisits transect={transect} visits={review.visits} visitCount={review.visitCount} />
       {finds.length === 0 && (
         <Button

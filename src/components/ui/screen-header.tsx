@@ -65,6 +65,7 @@ export function ScreenHeader({
       <TitleBar
         title={isFloating && !isScrolled ? undefined : title}
         titleVariant={TITLE_VARIANTS[kind]}
+        maxTitleLineCount={isFloating ? 1 : 2}
         subtitle={subtitle}
         leading={backButton}
       >

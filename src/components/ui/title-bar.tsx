@@ -10,6 +10,7 @@ interface TitleBarProps {
   title?: string;
   subtitle?: string;
   titleVariant?: TextVariant;
+  maxTitleLineCount?: number;
   isInOverlay?: boolean;
   leading?: ReactNode;
   /** The buttons after the title. */
@@ -20,6 +21,7 @@ export function TitleBar({
   title,
   subtitle,
   titleVariant = 'title',
+  maxTitleLineCount = 2,
   isInOverlay = false,
   leading,
   children,
@@ -31,7 +33,7 @@ export function TitleBar({
       <View style={styles.texts}>
         <FontScaleLimit>
           {title ? (
-            <Title role="heading" variant={titleVariant} numberOfLines={2}>
+            <Title role="heading" variant={titleVariant} numberOfLines={maxTitleLineCount}>
               {title}
             </Title>
           ) : null}

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
+import { Button } from './button';
+import { Card } from './card';
+import { SectionHeader } from './section-header';
+import { Text } from './text';
 
 const MAX_UNCOLLAPSED_LENGTH = 500;
 const COLLAPSED_LINE_COUNT = 6;
 
-/** Long notes start collapsed, so that the finds stay within reach. */
-export function TransectNotes({ notes }: { notes: string }): ReactNode {
+/** Long notes start collapsed, so that the sections below stay within reach. */
+export function NotesSection({ notes }: { notes: string }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = !isExpanded && notes.length > MAX_UNCOLLAPSED_LENGTH;
@@ -28,7 +28,7 @@ export function TransectNotes({ notes }: { notes: string }): ReactNode {
         {isCollapsed && (
           <Button
             variant="quiet"
-            label={t('transect.readAll')}
+            label={t('common.actions.readAll')}
             onPress={() => setIsExpanded(true)}
           />
         )}
