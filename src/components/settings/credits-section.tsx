@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 
 /** Names of works and licences are not translated. */
 const CREDITS = [
-  { name: 'silhouettes', source: 'Lorc, Delapouite · game-icons.net · CC BY 3.0' },
+  { name: 'silhouettes', source: 'Lorc, Delapouite\ngame-icons.net · CC BY 3.0' },
   { name: 'icons', source: 'Lucide · ISC' },
   { name: 'titleFont', source: 'Roboto Slab · Apache 2.0' },
   { name: 'figureFont', source: 'JetBrains Mono · SIL OFL 1.1' },
