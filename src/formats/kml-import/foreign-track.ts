@@ -6,6 +6,10 @@ import { parseKmlTime } from './kml-time';
 import { InvalidValueError, type ImportEnvironment } from './records';
 import { getChildText, type XmlElement } from './xml-element';
 
+/** GIS tools write a value such as -9999 or -3.4e38 where an elevation model has no data. */
+const MIN_ALTITUDE_M = -999;
+const MAX_ALTITUDE_M = 30_000;
+
 /** Returns one segment per LineString or gx:Track that has coordinates. */
 export function readForeignSegments(
   lines: readonly XmlElement[],
@@ -35,7 +39,8 @@ export function hasRelativeAltitude(geometry: XmlElement): boolean {
 
 /** Producers write 0 where they have no altitude, and a relative one is a height above ground. */
 export function getMeasuredAltitudeM({ altitudeM }: Position, isRelative: boolean): number | null {
-  return isRelative || altitudeM === 0 ? null : altitudeM;
+  if (isRelative || !altitudeM) return null;
+  return altitudeM > MIN_ALTITUDE_M && altitudeM < MAX_ALTITUDE_M ? altitudeM : null;
 }
 
 /** Sums the time that each segment spans. Returns null if no point has a time. */

@@ -51,3 +51,11 @@ test.each(['9999-12-31T23:59:59-05:00', '0000-01-01T00:00:00+05:00'])(
     ]);
   },
 );
+
+test.each(['-9999', '-3.4028235e38', '1e30'])(
+  'the no-data altitude %s is no altitude',
+  async (altitude) => {
+    await importContent(receiver, buildKml(buildPoint('Toad', '', `19.41,43.87,${altitude}`)));
+    expect((await readStoredData(receiver)).finds).toMatchObject([{ altitudeM: null }]);
+  },
+);
