@@ -22,6 +22,11 @@ async function startTransect(page: Page, t: TFunction, name: string) {
   await expect(page.getByRole('button', { name: t('recording.addFind') })).toBeVisible();
 }
 
+/** A simulated walk advances the clock, and the status card catches up at its next tick. */
+function waitForFix(page: Page, t: TFunction) {
+  return expect(page.getByText(t('recording.accuracy.searching'), { exact: true })).toBeHidden();
+}
+
 async function insertFindAtPosition(phone: Phone, find: Partial<Find>) {
   const location = await phone.evaluate(({ runtime, services }) => ({
     transectId: runtime.stores.recording.openTransect$.peek()!.id,
@@ -70,6 +75,7 @@ test('map with finds', async ({ page, phone, t, capture }) => {
     });
   }
   await phone.walk(30, { bearingDeg: 20 });
+  await waitForFix(page, t);
   await capture('map-recording');
 
   await page.getByRole('button', { name: /×1$/ }).last().click();
@@ -93,6 +99,7 @@ test('map states', async ({ page, phone, t, capture }) => {
   await phone.updateSettings({ signal: 'strong' });
   await phone.evaluate(({ services }, sql) => void services.sqlite.exec(sql), FILL_DISK_SQL);
   await phone.walk(20);
+  await waitForFix(page, t);
   await capture('map-storage-full');
   await phone.evaluate(({ services }, sql) => void services.sqlite.exec(sql), FREE_DISK_SQL);
   await phone.standStill(1);
@@ -106,6 +113,7 @@ test('map states', async ({ page, phone, t, capture }) => {
   await phone.updateSettings({ isLocationEnabled: true });
   await phone.relaunch();
   await expect(page.getByRole('button', { name: t('recording.interruption.pause') })).toBeVisible();
+  await waitForFix(page, t);
   await capture('map-interrupted');
   await pressButton(page, t('recording.interruption.pause'));
   await pressButton(page, t('recording.pause'));
@@ -124,6 +132,7 @@ test('repeat visit', async ({ page, phone, t, capture }) => {
   await capture('new-transect-repeat');
   await startTransect(page, t, transect.name);
   await phone.walk(40, { bearingDeg: 40 });
+  await waitForFix(page, t);
   await capture('map-guide');
 
   await pressButton(page, t('common.actions.back'));
