@@ -58,7 +58,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[fieldStyles.input, styles.input, props.multiline && styles.multilineInput]}
+          style={[
+            fieldStyles.input,
+            styles.input,
+            props.multiline && styles.multilineInput,
+            !props.value && styles.placeholder,
+          ]}
           {...props}
         />
       </Pressable>
@@ -74,5 +79,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: { minHeight: SPACING.xl, fontSize: TYPOGRAPHY.body.fontSize },
+  // At a contrast of 4.5, colour alone does not tell a placeholder from typed text.
+  placeholder: { fontStyle: 'italic' },
   multilineInput: { minHeight: 64, maxHeight: 160, textAlignVertical: 'top' },
 });
