@@ -47,6 +47,8 @@ test('an ended repeat visit opens at the top of its detail', async ({ page, phon
   await phone.launch(`/transect/${id}`, { hasSampleData: true });
   await page.getByRole('button', { name: 'Repeat transect' }).click();
   await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await page.waitForURL('**/map');
+  await phone.walk(50);
   await page.getByRole('button', { name: 'End', exact: true }).click();
   await page.getByRole('button', { name: 'End transect' }).click();
 
