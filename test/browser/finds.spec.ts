@@ -90,9 +90,22 @@ test('adds three photos to a find, survives a kill, edits and deletes', async ({
 test('swipes through the carousel without opening the viewer', async ({ page, phone }) => {
   await phone.launch(FIND_WITH_PHOTOS_URL, { hasSampleData: true });
   await expect(page.getByLabel('Photo 1 of 3')).toBeVisible();
+  // Waits until the carousel is laid out and receives pointer events.
+  await getButton(page, 'Open photo 1').hover();
   await dragHorizontally(page, 340, 40, 200);
   await expect(page.getByLabel('Photo 2 of 3')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('opens the viewer again after it changed the photo', async ({ page, phone }) => {
+  await phone.launch(FIND_WITH_PHOTOS_URL, { hasSampleData: true });
+  await getButton(page, 'Open photo 1').click();
+  await getButton(page, 'Next photo').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await getButton(page, 'Open photo 2').click();
+  await expect(page.getByRole('dialog').getByLabel('Photo 2 of 3')).toBeVisible();
 });
 
 test('zooms on a double tap, and then pans instead of swiping', async ({ page, phone }) => {

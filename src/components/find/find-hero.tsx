@@ -48,11 +48,13 @@ export function PhotoHero({
       <PhotoCarousel
         photos={photos}
         index={browser.index}
-        onIndexChange={browser.setIndex}
+        onIndexChange={(index) => {
+          isSwipingRef.current = false;
+          browser.setIndex(index);
+        }}
         onSwipeStart={() => (isSwipingRef.current = true)}
         renderPhoto={({ id }, index) => (
           <Touchable
-            onPressIn={() => (isSwipingRef.current = false)}
             onPress={() => !isSwipingRef.current && browser.openViewer(index)}
             style={styles.fill}
           >
