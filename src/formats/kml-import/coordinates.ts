@@ -5,6 +5,9 @@ import { getChildText, type XmlElement } from './xml-element';
 
 const TUPLE_LENGTH = 3;
 
+/** One or more spaces. As in `TEXT_PATTERN`, `+` could overflow the stack on a long run. */
+const SPACES_PATTERN = /  */g;
+
 export type Position = Pick<TrackPoint, 'lat' | 'lon' | 'altitudeM'>;
 
 /** Splits trimmed `text` at whitespace, except next to a comma. */
@@ -12,7 +15,7 @@ export function splitList(text: string): string[] {
   if (text === '') return [];
   // Without a JIT, a pattern that matches every separator is much slower than these string calls.
   const spacedText = text.replaceAll('\n', ' ').replaceAll('\r', ' ').replaceAll('\t', ' ');
-  const list = spacedText.includes('  ') ? spacedText.replace(/ +/g, ' ') : spacedText;
+  const list = spacedText.includes('  ') ? spacedText.replace(SPACES_PATTERN, ' ') : spacedText;
   return list.replaceAll(' ,', ',').replaceAll(', ', ',').split(' ');
 }
 

@@ -18,8 +18,11 @@ type ParsedNode = Record<string, ParsedNode[]> & {
 
 const LONG_ELEMENT_LENGTH = 10_000;
 
-/** Matches a CDATA section, a comment, or plain text between two tags. */
-const TEXT_PATTERN = /<!\[CDATA\[[^]*?\]\]>|<!--[^]*?-->|>([^<>&"']+)(?=<)/g;
+/**
+ * Matches a CDATA section, a comment, or plain text between two tags. The text is `xx*`, not `x+`:
+ * unless V8 optimizes the pattern, `+` takes a stack entry per character and overflows on a long track.
+ */
+const TEXT_PATTERN = /<!\[CDATA\[[^]*?\]\]>|<!--[^]*?-->|>([^<>&"'][^<>&"']*)(?=<)/g;
 
 const entityDecoder = new EntityDecoder({ namedEntities: ALL_ENTITIES });
 
