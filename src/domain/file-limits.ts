@@ -6,3 +6,7 @@ export const MAX_INFLATED_ARCHIVE_BYTES = 400 * BYTES_PER_MB;
 
 /** Limit on what the app writes, counted before compression, so that it can read every volume. */
 export const MAX_VOLUME_BYTES = 190 * BYTES_PER_MB;
+
+export function sumSizeBytes(items: readonly { sizeBytes: number }[]): number {
+  return items.reduce((sum, item) => sum + item.sizeBytes, 0);
+}

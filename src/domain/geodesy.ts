@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+export const METRES_PER_KILOMETRE = 1000;
 export const EARTH_RADIUS_M = 6_371_008.8;
 
 /** WGS84 degrees. */

@@ -1,12 +1,12 @@
 /** The figures of a survey. docs/statistics.md explains each rule. */
 import type { Find } from './find';
+import { METRES_PER_KILOMETRE } from './geodesy';
 import { getGenusName, getSpecies } from './species';
 import type { Taxon } from './taxon';
 import { MS_PER_HOUR, MS_PER_MINUTE } from './timestamp';
 
 export const MIN_RATE_DISTANCE_M = 100;
 export const MIN_RATE_DURATION_MS = 5 * MS_PER_MINUTE;
-const METRES_PER_KILOMETRE = 1000;
 
 /** Every individual falls in exactly one category. */
 const COUNT_CATEGORIES = ['live', 'dead', 'eggOrLarva', 'exuvia'] as const;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 /** The phone's clock and a fix's clock may disagree by this much. */
 const CLOCK_SKEW_TOLERANCE_MS = 2 * MS_PER_MINUTE;

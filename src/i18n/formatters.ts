@@ -3,8 +3,15 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { sr } from 'date-fns/locale/sr';
 import { srLatn } from 'date-fns/locale/sr-Latn';
 
+import { METRES_PER_KILOMETRE } from '@/domain/geodesy';
 import type { Locale } from '@/domain/settings';
-import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND, type Timestamp } from '@/domain/timestamp';
+import {
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  MS_PER_SECOND,
+  type Timestamp,
+} from '@/domain/timestamp';
 
 /** Dates and times are those of the timestamp's own UTC offset, wherever the device is now. */
 export interface Formatters {
@@ -131,7 +138,7 @@ function createFormatters(appLocale: Locale): Formatters {
     formatDateTime: (timestamp) => formatDate(timestamp) + timeSeparator + formatTime(timestamp),
     formatNumber,
     formatKilometers: (distanceM, fractionDigits = 2) =>
-      appendUnit(formatNumber(distanceM / 1000, fractionDigits), 'km'),
+      appendUnit(formatNumber(distanceM / METRES_PER_KILOMETRE, fractionDigits), 'km'),
     formatMeters: (distanceM) => appendUnit(formatNumber(distanceM), 'm'),
     formatAccuracy: (accuracyM) => appendUnit(`±${formatNumber(Math.ceil(accuracyM))}`, 'm'),
     formatElapsedTime,
@@ -145,7 +152,7 @@ function createFormatters(appLocale: Locale): Formatters {
       return appendUnit(formatNumber(size, fractionDigits), unit.symbol);
     },
     formatAge(ageMs) {
-      const dayCount = Math.floor(ageMs / (24 * MS_PER_HOUR));
+      const dayCount = Math.floor(ageMs / MS_PER_DAY);
       const duration = dayCount >= 2 ? appendUnit(dayCount, days) : formatDuration(ageMs);
       return age.replace('{duration}', duration);
     },

@@ -13,13 +13,17 @@ export interface AppContext {
   i18n: i18n;
 }
 
+export function reloadScreenQueries({ stores }: AppContext): void {
+  stores.recordRevision$.set((revision) => revision + 1);
+}
+
 /** Runs `work` in a transaction, then makes the screens reload their queries. */
 export async function writeRecords<Result>(
-  { database, stores }: AppContext,
+  context: AppContext,
   work: DatabaseWork<Result>,
 ): Promise<Result> {
-  const result = await database.write(work);
-  stores.recordRevision$.set((revision) => revision + 1);
+  const result = await context.database.write(work);
+  reloadScreenQueries(context);
   return result;
 }
 

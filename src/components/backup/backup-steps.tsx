@@ -9,6 +9,7 @@ import { TransferProgress } from '@/components/transfer/transfer-progress';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { StatBox } from '@/components/ui/stat-box';
+import { sumSizeBytes } from '@/domain/file-limits';
 import type { BackupFlow } from '@/hooks/use-backup';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { CreatedBackup } from '@/operations/backup/create-backup';
@@ -73,7 +74,7 @@ function BackupContents({ backup }: { backup: CreatedBackup }): ReactNode {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
   const { counts, files, missingPhotoCount } = backup;
-  const sizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+  const sizeBytes = sumSizeBytes(files);
   return (
     <>
       {missingPhotoCount > 0 && (

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
+import { METRES_PER_KILOMETRE } from '@/domain/geodesy';
 import type { Camera } from '@/domain/map-camera';
 import { getMapScale } from '@/domain/map-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { createStylesHook } from '@/hooks/use-theme';
 
-const METRES_PER_KILOMETRE = 1000;
 const LINE_WIDTH = 2;
 
 interface ScaleBarProps {

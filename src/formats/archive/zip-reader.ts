@@ -2,7 +2,12 @@ import { buf as updateCrc32 } from 'crc-32';
 import JSZip from 'jszip';
 
 import { AppError, toAppError } from '@/domain/app-error';
-import { BYTES_PER_MB, MAX_FILE_BYTES, MAX_INFLATED_ARCHIVE_BYTES } from '@/domain/file-limits';
+import {
+  BYTES_PER_MB,
+  MAX_FILE_BYTES,
+  MAX_INFLATED_ARCHIVE_BYTES,
+  sumSizeBytes,
+} from '@/domain/file-limits';
 import type { TaskMonitor } from '@/domain/task-monitor';
 
 import { consumeZipStream, type ZipStream } from './zip-stream';
@@ -46,7 +51,7 @@ export async function openZip(bytes: Uint8Array): Promise<ZipEntry[]> {
   if (entries.some((entry) => entry.sizeBytes > MAX_FILE_BYTES)) {
     throw new AppError('transfer.entryTooLarge', { limitMb: MAX_FILE_BYTES / BYTES_PER_MB });
   }
-  if (entries.reduce((sum, entry) => sum + entry.sizeBytes, 0) > MAX_INFLATED_ARCHIVE_BYTES) {
+  if (sumSizeBytes(entries) > MAX_INFLATED_ARCHIVE_BYTES) {
     throw new AppError('transfer.archiveTooLarge', {
       limitMb: MAX_INFLATED_ARCHIVE_BYTES / BYTES_PER_MB,
     });

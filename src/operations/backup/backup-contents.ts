@@ -18,10 +18,6 @@ export interface BackupEntry {
   sizeBytes: number;
 }
 
-export function sumEntryBytes(entries: readonly BackupEntry[]): number {
-  return entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
-}
-
 export function estimateDumpBytes({ transects, trackPoints, finds, photos }: DumpCounts): number {
   return trackPoints * TRACK_POINT_BYTES + (transects + finds + photos) * RECORD_BYTES;
 }

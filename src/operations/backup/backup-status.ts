@@ -1,10 +1,10 @@
 import { countRecords, getFirstFindCreationMs, type RecordCounts } from '@/database/backup-queries';
-import { MS_PER_HOUR, timestampSchema, toEpochMs, type Timestamp } from '@/domain/timestamp';
+import { MS_PER_DAY, timestampSchema, toEpochMs, type Timestamp } from '@/domain/timestamp';
 import { defineStoredValue } from '@/state/stored-value';
 
-import type { AppContext } from '../context';
+import { reloadScreenQueries, type AppContext } from '../context';
 
-const REMINDER_DELAY_MS = 14 * 24 * MS_PER_HOUR;
+const REMINDER_DELAY_MS = 14 * MS_PER_DAY;
 
 const lastBackupTime = defineStoredValue('lastBackupAt', timestampSchema);
 
@@ -27,9 +27,9 @@ export async function getBackupStatus({ services, database }: AppContext): Promi
   return { lastBackupAt, isReminderDue };
 }
 
-export function setLastBackupTime({ services, stores }: AppContext, createdAt: Timestamp): void {
-  lastBackupTime.write(services.keyValueStore, createdAt);
-  stores.recordRevision$.set((revision) => revision + 1);
+export function setLastBackupTime(context: AppContext, createdAt: Timestamp): void {
+  lastBackupTime.write(context.services.keyValueStore, createdAt);
+  reloadScreenQueries(context);
 }
 
 export function getRecordCounts({ database }: AppContext): Promise<RecordCounts> {

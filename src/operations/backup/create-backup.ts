@@ -1,3 +1,4 @@
+import { sumSizeBytes } from '@/domain/file-limits';
 import {
   createPhaseMonitor,
   createTaskMonitor,
@@ -24,10 +25,10 @@ import {
   streamToFile,
 } from '../storage';
 import type { GeneratedFile } from '../transfer/generated-files';
+import { createZipInput } from '../transfer/zip-input';
 import {
   estimateDumpBytes,
   listPhotoEntries,
-  sumEntryBytes,
   writeDumpEntries,
   type BackupEntry,
 } from './backup-contents';
@@ -58,7 +59,7 @@ export async function createBackup(
   const snapshot = await takeSnapshot(context);
   const photoEntries = await listPhotoEntries(context, monitor);
   const dumpBytes = estimateDumpBytes(snapshot.counts);
-  const archiveBytes = dumpBytes + sumEntryBytes(photoEntries);
+  const archiveBytes = dumpBytes + sumSizeBytes(photoEntries);
   await requireFreeSpace(context, dumpBytes + archiveBytes);
   const dumpCost = dumpBytes * DUMP_COST_FACTOR;
   const dumpFraction = dumpCost / (dumpCost + archiveBytes || 1);
@@ -133,11 +134,7 @@ async function writeVolume(
   const { files } = context.services;
   const inputs: ZipInput[] = [
     { path: MANIFEST_PATH, readBytes: async () => encodeJsonEntry(manifest), compression: 'STORE' },
-    ...entries.map(({ path, uri }): ZipInput => ({
-      path,
-      readBytes: () => files.readFile(uri),
-      compression: 'STORE',
-    })),
+    ...entries.map(({ path, uri }) => createZipInput(context, path, uri, 'STORE')),
   ];
   const name = getBackupFileName(manifest);
   const uri = directoryUri + name;

@@ -1,8 +1,9 @@
 import type { RecordCounts } from '@/database/backup-queries';
+import { sumSizeBytes } from '@/domain/file-limits';
 import { createTaskMonitor } from '@/domain/task-monitor';
 
 import type { AppContext } from '../context';
-import { estimateDumpBytes, listPhotoEntries, sumEntryBytes } from './backup-contents';
+import { estimateDumpBytes, listPhotoEntries } from './backup-contents';
 import { takeSnapshot } from './snapshot';
 
 export interface BackupEstimate {
@@ -15,6 +16,6 @@ export async function estimateBackup(context: AppContext): Promise<BackupEstimat
   const photoEntries = await listPhotoEntries(context, createTaskMonitor());
   return {
     counts,
-    sizeBytes: estimateDumpBytes(counts) + sumEntryBytes(photoEntries),
+    sizeBytes: estimateDumpBytes(counts) + sumSizeBytes(photoEntries),
   };
 }

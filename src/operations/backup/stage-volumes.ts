@@ -1,4 +1,5 @@
 import { AppError, toAppError, type ErrorCode } from '@/domain/app-error';
+import { sumSizeBytes } from '@/domain/file-limits';
 import { createPhaseMonitor, type TaskMonitor } from '@/domain/task-monitor';
 import type { ZipEntry } from '@/formats/archive/zip-reader';
 import { parseDumpEntryIndex, parsePhotoId } from '@/formats/backup/dump';
@@ -84,10 +85,7 @@ export async function stageVolumes(
       throw new AppError('backup.mixedBackups');
     }
     staging.manifests.push(manifest);
-    await requireFreeSpace(
-      context,
-      entries.reduce((sum, entry) => sum + entry.sizeBytes, 0),
-    );
+    await requireFreeSpace(context, sumSizeBytes(entries));
     for (const [index, entry] of entries.entries()) {
       await volumeMonitor.reachCheckpoint(index / entries.length);
       await skipIfDamaged(staging, stageEntry(entry));

@@ -1,6 +1,5 @@
 import type { ExportRequest } from '@/domain/export-options';
 import type { TaskMonitor } from '@/domain/task-monitor';
-import type { ZipInput } from '@/formats/archive/zip-writer';
 import type { DocumentInfo, ExportSource } from '@/formats/export-source';
 
 import type { AppContext } from '../context';
@@ -23,13 +22,4 @@ export interface WrittenFiles {
   /** In `directoryUri`. */
   fileNames: string[];
   missingPhotoCount?: number;
-}
-
-export function createZipInput(
-  { services }: AppContext,
-  path: string,
-  uri: string,
-  compression: ZipInput['compression'],
-): ZipInput {
-  return { path, compression, readBytes: () => services.files.readFile(uri) };
 }

@@ -6,7 +6,8 @@ import { writeGpx } from '@/formats/gpx/gpx-writer';
 import type { FileWriter } from '@/services/files';
 
 import { streamToFile } from '../storage';
-import { createZipInput, type ExportJob, type WrittenFiles } from './export-job';
+import { createZipInput } from '../transfer/zip-input';
+import type { ExportJob, WrittenFiles } from './export-job';
 import { writeKmlFiles, writeKmzFiles } from './kml-files';
 
 interface FormatWriter {

@@ -6,7 +6,8 @@ import { writeKml, type KmlOutput } from '@/formats/kml/kml-writer';
 import type { FileWriter } from '@/services/files';
 
 import { getPhotoUri, streamToFile } from '../storage';
-import { createZipInput, type ExportJob, type WrittenFiles } from './export-job';
+import { createZipInput } from '../transfer/zip-input';
+import type { ExportJob, WrittenFiles } from './export-job';
 
 /** Google Earth opens the first KML entry of a KMZ. */
 const KMZ_DOCUMENT_PATH = 'doc.kml';

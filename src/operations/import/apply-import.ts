@@ -1,5 +1,6 @@
 import { createRoutePreview } from '@/database/transects';
 import { AppError, toAppError } from '@/domain/app-error';
+import { sumSizeBytes } from '@/domain/file-limits';
 import type { ForeignGroup, ImportReport } from '@/domain/import-report';
 import { splitIntoSegments, type Route } from '@/domain/route';
 import {
@@ -71,7 +72,7 @@ function selectRecords(
 
 function estimateBytes({ transects, finds, photos }: ImportPlan): number {
   const pointCount = transects.reduce((sum, { points }) => sum + points.length, 0);
-  const photoBytes = photos.reduce((sum, { entry }) => sum + entry.sizeBytes, 0);
+  const photoBytes = sumSizeBytes(photos.map(({ entry }) => entry));
   return pointCount * TRACK_POINT_BYTES + finds.length * FIND_BYTES + photoBytes;
 }
 
